@@ -1,0 +1,48 @@
+// Packages that are published as ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@?firebase',
+  'p-timeout',
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+  'flatqueue',
+  'polylabel',
+  'pbf',
+  'geojson-vt',
+  'osm-pbf-parser-node',
+  's2-pmtiles',
+  '@mapbox',
+];
+
+const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/app'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhoneTests.ts'],
+    transform: { '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['domain', 'functions/src', 'map-page', 'region'].map((root) => `<rootDir>/${root}`),
+      transformIgnorePatterns,
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
