@@ -1,0 +1,69 @@
+import type { Place } from '../../../domain/place';
+import { createHousePlace, type Street } from './placeData';
+import { getComparisonKey } from './searchTerms';
+
+/** What can follow the digits of a house number: "70 A", "4032 bis", "12-2". */
+const NUMBER_SUFFIX = /^([a-z]|bis|\d{1,2})$/;
+const MIN_STREET_QUERY_LENGTH = 3;
+
+interface AddressQuery {
+  numberKey: string;
+  streetTerms: string[];
+  /** The number ends the query, so the user may still be typing it. */
+  isNumberLast: boolean;
+}
+
+/** Every reading of `terms` as a street and a number; "18 de julio 1234" has two, the likelier first. */
+function parseAddressQueries(terms: string[]): AddressQuery[] {
+  const startIndexes = new Set([
+    terms.findLastIndex(startsWithDigit),
+    terms.findIndex(startsWithDigit),
+  ]);
+  startIndexes.delete(-1);
+  return [...startIndexes]
+    .flatMap((startIndex) => {
+      const termCounts = NUMBER_SUFFIX.test(terms[startIndex + 1] ?? '') ? [2, 1] : [1];
+      return termCounts.map((termCount) => ({
+        numberKey: terms.slice(startIndex, startIndex + termCount).join(''),
+        streetTerms: terms.toSpliced(startIndex, termCount),
+        isNumberLast: startIndex + termCount === terms.length,
+      }));
+    })
+    .filter(({ streetTerms }) => streetTerms.join('').length >= MIN_STREET_QUERY_LENGTH);
+}
+
+function startsWithDigit(term: string): boolean {
+  return /^\d/.test(term);
+}
+
+function findHouses(streets: Street[], { numberKey, isNumberLast }: AddressQuery): Place[] {
+  const exactHouses: Place[] = [];
+  const partialHouses: Place[] = [];
+  for (const street of streets) {
+    street.houses.numbers.forEach((houseNumber, houseIndex) => {
+      if (houseNumber[0] !== numberKey[0]) return;
+      const houseKey = /\D/.test(houseNumber) ? getComparisonKey(houseNumber) : houseNumber;
+      if (houseKey === numberKey) {
+        exactHouses.push(createHousePlace(street, houseIndex));
+      } else if (isNumberLast && houseKey.startsWith(numberKey)) {
+        partialHouses.push(createHousePlace(street, houseIndex));
+      }
+    });
+  }
+  return exactHouses.length > 0 ? exactHouses : partialHouses;
+}
+
+/** The houses that `terms` name, and the streets that they name apart from the number. */
+export function searchHouseNumbers(
+  terms: string[],
+  findStreets: (streetTerms: string[]) => Street[],
+): { houses: Place[]; streets: Place[] } {
+  const matchingStreets = new Set<Place>();
+  for (const addressQuery of parseAddressQueries(terms)) {
+    const streets = findStreets(addressQuery.streetTerms);
+    const houses = findHouses(streets, addressQuery);
+    for (const { place } of streets) matchingStreets.add(place);
+    if (houses.length > 0) return { houses, streets: [...matchingStreets] };
+  }
+  return { houses: [], streets: [...matchingStreets] };
+}

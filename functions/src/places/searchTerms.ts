@@ -1,0 +1,55 @@
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const TRANSLITERATIONS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+const TRANSLITERATED_LETTERS = new RegExp(`[${Object.keys(TRANSLITERATIONS).join('')}]`, 'g');
+const ACCENTS_AND_VARIATION_SELECTORS = /[\u0300-\u036F]|\p{Variation_Selector}/gu;
+const APOSTROPHES = /['’‘`´]/g;
+const TERM = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+const INNER_PUNCTUATION = /(?<=\S)['’‘`´.&-](?=\S)/g;
+
+/** Abbreviations in street names. Those that are a prefix of the word, such as "av", need no entry. */
+const ABBREVIATIONS = new Map([
+  ['avenida', ['avda']],
+  ['boulevard', ['blvd']],
+  ['bulevar', ['bvar', 'blvr']],
+  ['doctor', ['dr']],
+  ['general', ['gral']],
+  ['road', ['rd']],
+  ['saint', ['st']],
+  ['sankt', ['st']],
+  ['sint', ['st']],
+]);
+
+/** Splits `text` into lowercase terms without accents or punctuation. */
+export function splitTerms(text: string): string[] {
+  const foldedText = text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS_AND_VARIATION_SELECTORS, '')
+    .replace(TRANSLITERATED_LETTERS, (letter) => TRANSLITERATIONS[letter]!);
+  return foldedText.match(TERM) ?? [];
+}
+
+/** Equal for texts that differ only in case, accents, punctuation and spacing. */
+export function getComparisonKey(text: string): string {
+  return splitTerms(text).join('');
+}
+
+/** The terms of `name` and their variants: "L'Amitié" yields both "lamitie" and "amitie". */
+export function getNameTerms(name: string): string[] {
+  const spellings = new Set([
+    name,
+    name.replace(INNER_PUNCTUATION, ''),
+    name.replace(INNER_PUNCTUATION, ' '),
+  ]);
+  const terms = splitTerms([...spellings].join(' '));
+  return terms.concat(...terms.map((term) => ABBREVIATIONS.get(term) ?? []));
+}

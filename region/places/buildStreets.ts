@@ -1,0 +1,116 @@
+import { createHash } from 'node:crypto';
+
+import { getDistanceM, pickCoordinates, type Coordinates } from '../../domain/geo';
+import { MAX_PLACE_NAME_LENGTH } from '../../domain/limits';
+import type { PlaceCategory } from '../../domain/placeCategory';
+import { truncateText } from '../../domain/text';
+import { groupItems } from '../../functions/src/places/groupItems';
+import { createPointColumns, type Street } from '../../functions/src/places/placeData';
+import { getComparisonKey } from '../../functions/src/places/searchTerms';
+import { findMinimum } from '../findMinimum';
+import {
+  convertToCoordinates,
+  getBounds,
+  getBoundsCenter,
+  getSegments,
+  interpolatePosition,
+  type Position,
+} from '../geometry';
+import type { LocalityIndex } from './localityIndex';
+import { getOutline, type PlaceSources } from './placeSources';
+
+const PATH_POINT_SPACING_M = 50;
+const MAX_HOUSE_NUMBER_LENGTH = 19;
+/** Leaves room for a space and a house number in the name of a place. */
+const MAX_STREET_NAME_LENGTH = MAX_PLACE_NAME_LENGTH - MAX_HOUSE_NUMBER_LENGTH - 1;
+
+interface StreetDraft {
+  name: string;
+  locality: string;
+  pathPoints: Coordinates[];
+  pointByHouseNumber: Map<string, Coordinates>;
+}
+
+export function parseStreetName(tagValue: string): string {
+  return truncateText(tagValue, MAX_STREET_NAME_LENGTH);
+}
+
+export function parseHouseNumbers(tagValue: string): string[] {
+  return tagValue
+    .split(/[,;]/)
+    .map((houseNumber) => truncateText(houseNumber, MAX_HOUSE_NUMBER_LENGTH))
+    .filter(Boolean);
+}
+
+function samplePath(line: Position[]): Coordinates[] {
+  return getSegments(line).flatMap(([from, to]) => {
+    const lengthM = getDistanceM(convertToCoordinates(from), convertToCoordinates(to));
+    const pointCount = Math.max(1, Math.ceil(lengthM / PATH_POINT_SPACING_M));
+    return Array.from({ length: pointCount }, (_, index) =>
+      convertToCoordinates(interpolatePosition(from, to, (index + 0.5) / pointCount)),
+    );
+  });
+}
+
+function createStreet(
+  streetKey: string,
+  { name, locality, pathPoints, pointByHouseNumber }: StreetDraft,
+): Street {
+  const housePoints = [...pointByHouseNumber.values()];
+  const points = pathPoints.length > 0 ? pathPoints : housePoints;
+  const center = getBoundsCenter(getBounds(points.map(({ lon, lat }) => [lon, lat])));
+  return {
+    place: {
+      // A street is many ways, so its name and locality identify it across builds.
+      providerId: `street/${createHash('sha256').update(streetKey).digest('hex').slice(0, 16)}`,
+      name,
+      category: 'Street' satisfies PlaceCategory,
+      address: locality,
+      ...pickCoordinates(findMinimum(points, (point) => getDistanceM(center, point))!),
+    },
+    path: createPointColumns(pathPoints),
+    houses: { numbers: [...pointByHouseNumber.keys()], ...createPointColumns(housePoints) },
+  };
+}
+
+/** Merges ways and addresses into one street per name and locality. */
+export function buildStreets(sources: PlaceSources, localities: LocalityIndex): Street[] {
+  const drafts = new Map<string, StreetDraft>();
+
+  function ensureDraft(taggedName: string, locality: string): StreetDraft {
+    const name = parseStreetName(taggedName);
+    const streetKey = `${getComparisonKey(name)}/${getComparisonKey(locality)}`;
+    const draft = drafts.get(streetKey) ?? {
+      name,
+      locality,
+      pathPoints: [],
+      pointByHouseNumber: new Map(),
+    };
+    drafts.set(streetKey, draft);
+    return draft;
+  }
+
+  for (const { name, center, geometry } of sources.streets) {
+    ensureDraft(name, localities.findLocality(center)).pathPoints.push(
+      ...samplePath(getOutline(geometry)),
+    );
+  }
+  for (const [name, addresses] of groupItems(sources.addresses, ({ streetName }) => streetName)) {
+    const addressesByLocality = groupItems(addresses, (address) =>
+      localities.findLocality(address, address.city),
+    );
+    for (const [locality, localAddresses] of addressesByLocality) {
+      const { pointByHouseNumber } = ensureDraft(name, locality);
+      for (const address of localAddresses) {
+        parseHouseNumbers(address.houseNumber).forEach((number) =>
+          pointByHouseNumber.set(number, address),
+        );
+      }
+    }
+  }
+  return [...drafts]
+    .filter(
+      ([, draft]) => draft.name && draft.pathPoints.length + draft.pointByHouseNumber.size > 0,
+    )
+    .map(([streetKey, draft]) => createStreet(streetKey, draft));
+}
