@@ -20,11 +20,11 @@ import { createTextSchema } from './text';
 /** Above the participant limit, because duplicates merge before that limit applies. */
 const MAX_INVITEE_ENTRY_COUNT = 100;
 
-const emptySchema = z.object({});
-const noInputSchema = emptySchema.nullish();
+const noInputSchema = z.object({}).nullish();
+const noOutputSchema = z.null().transform((): void => undefined);
 const meetingIdSchema = z.object({ meetingId: idSchema });
 const participantIdSchema = meetingIdSchema.extend({ participantId: idSchema });
-const meetingCommand = { input: meetingIdSchema, output: emptySchema };
+const meetingCommand = { input: meetingIdSchema, output: noOutputSchema };
 
 const codeSchema = z
   .string()
@@ -38,14 +38,14 @@ const inviteeSchema = z.object({
 });
 
 export const callableSchemas = {
-  requestCode: { input: z.object({ phone: phoneSchema }), output: emptySchema },
+  requestCode: { input: z.object({ phone: phoneSchema }), output: noOutputSchema },
   verifyCode: {
     input: z.object({ phone: phoneSchema, code: codeSchema }),
     output: z.object({ customToken: z.string() }),
   },
 
-  createMeeting: { input: meetingInputSchema, output: emptySchema },
-  updateMeeting: { input: meetingInputSchema, output: emptySchema },
+  createMeeting: { input: meetingInputSchema, output: noOutputSchema },
+  updateMeeting: { input: meetingInputSchema, output: noOutputSchema },
   startMeeting: meetingCommand,
   endMeeting: meetingCommand,
   cancelMeeting: meetingCommand,
@@ -64,18 +64,18 @@ export const callableSchemas = {
     input: z.union([z.object({ inviteToken: idSchema }), meetingIdSchema]),
     output: invitationSchema,
   },
-  resendInvite: { input: participantIdSchema, output: emptySchema },
+  resendInvite: { input: participantIdSchema, output: noOutputSchema },
 
   joinMeeting: meetingCommand,
   declineInvite: meetingCommand,
   leaveMeeting: meetingCommand,
-  removeParticipant: { input: participantIdSchema, output: emptySchema },
+  removeParticipant: { input: participantIdSchema, output: noOutputSchema },
 
   setSharing: {
     input: meetingIdSchema.extend({ shareId: idSchema.nullable(), changedAt: epochMsSchema }),
-    output: emptySchema,
+    output: noOutputSchema,
   },
-  setTravelMode: { input: meetingIdSchema.extend({ mode: travelModeSchema }), output: emptySchema },
+  setTravelMode: { input: meetingIdSchema.extend({ mode: travelModeSchema }), output: noOutputSchema },
   computeEta: {
     input: meetingIdSchema,
     // A phone in the background has no listener; this is how it learns of edits.
@@ -104,9 +104,9 @@ export const callableSchemas = {
         .regex(/^[\x21-\x7E]{1,1024}$/)
         .nullable(),
     }),
-    output: emptySchema,
+    output: noOutputSchema,
   },
-  deleteAccount: { input: noInputSchema, output: emptySchema },
+  deleteAccount: { input: noInputSchema, output: noOutputSchema },
   reportError: {
     input: z.object({
       message: z.string().max(MAX_ERROR_MESSAGE_LENGTH),
@@ -114,7 +114,7 @@ export const callableSchemas = {
       platform: makeOptional(z.string().regex(/^[a-z]{1,16}$/)),
       appVersion: makeOptional(z.string().regex(/^[\w.-]{1,16}$/)),
     }),
-    output: emptySchema,
+    output: noOutputSchema,
   },
 };
 

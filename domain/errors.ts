@@ -26,6 +26,7 @@ export const refusalReasonSchema = z.enum([
   'signed-out',
   'account-deleted',
   'not-joined',
+  'already-joined',
   'not-organizer',
   'access-denied',
   'meeting-id-taken',
@@ -37,10 +38,12 @@ export const refusalReasonSchema = z.enum([
   'invite-unknown',
   'invite-other-number',
   'invite-removed',
+  'invite-answered',
   'not-sharing',
   'route-unavailable',
   'sms-failed',
   'rate-limited',
+  'server-error',
   'unreachable',
 ]);
 export type RefusalReason = z.infer<typeof refusalReasonSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { travelModeSchema } from './eta';
 import { storedTimeSchema } from './fields';
+import { MAX_PARTICIPANT_COUNT } from './limits';
 import type { Place } from './place';
 
 export const FORMER_MEMBER_NAME = 'Former member';
@@ -33,6 +34,10 @@ export type ParticipantStatus = Participant['state'] | 'sharing' | 'paused' | 'a
 /** Whether the participant counts toward the limit and is expected at the place. */
 export function isAttending({ state }: Pick<Participant, 'state'>): boolean {
   return state === 'invited' || state === 'joined';
+}
+
+export function getRemainingCapacity(participants: Participant[]): number {
+  return MAX_PARTICIPANT_COUNT - participants.filter(isAttending).length;
 }
 
 export function hasArrivedAt(participant: Participant, place: Place): boolean {

@@ -1,0 +1,26 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import type { User } from '../../../domain/user';
+import { getUsers } from '../shared/collections';
+import { readDocuments } from '../shared/database';
+
+export async function findUserByPhone(
+  phone: string,
+  transaction?: Transaction,
+): Promise<User | undefined> {
+  const [user] = await readDocuments(getUsers().where('phone', '==', phone).limit(1), transaction);
+  return user;
+}
+
+/** Shows the meeting among the invitations on the user's Home. */
+export async function addInvitedMeeting(userId: string, meetingId: string): Promise<void> {
+  await getUsers()
+    .doc(userId)
+    .update({ invitedMeetingIds: FieldValue.arrayUnion(meetingId) });
+}
+
+export async function removeInvitedMeeting(userId: string, meetingId: string): Promise<void> {
+  await getUsers()
+    .doc(userId)
+    .update({ invitedMeetingIds: FieldValue.arrayRemove(meetingId) });
+}

@@ -1,0 +1,46 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import { isMeetingOpen } from '../../../domain/meeting';
+import { closeMeeting } from '../meetings/closeMeeting';
+import type { MeetingRecord } from '../meetings/meetingRecord';
+import { getInvites, getMeetings } from '../shared/collections';
+import { updateDocument } from '../shared/database';
+import { replaceShare } from '../sharing/shares';
+
+/** Ends the user's access to the meeting and purges their position. */
+export function revokeAccess(transaction: Transaction, meetingId: string, userId: string): void {
+  replaceShare(transaction, meetingId, userId, undefined);
+  updateDocument(transaction, getMeetings().doc(meetingId), {
+    joinedUserIds: FieldValue.arrayRemove(userId),
+  });
+}
+
+/**
+ * Takes the user out of the meeting. An organizer's role and invites pass to the longest-joined
+ * participant; without one, an open meeting closes and its record is returned.
+ */
+export function departMeeting(
+  transaction: Transaction,
+  record: MeetingRecord,
+  userId: string,
+  now: number,
+): MeetingRecord | undefined {
+  const { meeting, invites } = record;
+  revokeAccess(transaction, meeting.id, userId);
+  if (meeting.organizerId !== userId) return undefined;
+
+  const successorId = meeting.joinedUserIds.find((joinedUserId) => joinedUserId !== userId);
+  for (const invite of invites) {
+    // Labels come from the departing organizer's address book.
+    updateDocument(transaction, getInvites().doc(invite.token), {
+      inviterId: successorId ?? userId,
+      label: undefined,
+    });
+  }
+  if (successorId) {
+    updateDocument(transaction, getMeetings().doc(meeting.id), { organizerId: successorId });
+    return undefined;
+  }
+  if (!isMeetingOpen(meeting, now)) return undefined;
+  return closeMeeting(transaction, record, meeting.status === 'active' ? 'ended' : 'cancelled', now);
+}

@@ -1,0 +1,69 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import { RefusalError } from '../../../domain/errors';
+import { isAttending, type Participant } from '../../../domain/participant';
+import type { User } from '../../../domain/user';
+import { removeInvitedMeeting } from '../accounts/users';
+import { readOwnInvite } from '../invites/inviteLookup';
+import { assertOpen, createNotJoinedRefusal } from '../meetings/access';
+import { changeMeeting } from '../meetings/meetingRecord';
+import type { UserCall } from '../shared/callable';
+import { getMeetings } from '../shared/collections';
+import { updateDocument } from '../shared/database';
+import {
+  assertCapacity,
+  changeParticipant,
+  getJoinedFields,
+  updateParticipant,
+} from './participants';
+
+function writeJoin(transaction: Transaction, participant: Participant, user: User): void {
+  updateParticipant(transaction, participant, { ...getJoinedFields(user), isPaused: false });
+  updateDocument(transaction, getMeetings().doc(participant.meetingId), {
+    joinedUserIds: FieldValue.arrayUnion(user.id),
+  });
+}
+
+export async function joinMeeting({ user, input, now }: UserCall<'joinMeeting'>): Promise<void> {
+  const { meetingId, participantId } = await readOwnInvite(user, input);
+
+  const isCounted = await changeParticipant(
+    meetingId,
+    participantId,
+    (transaction, participant, meeting) => {
+      assertOpen(meeting, now);
+      if (participant.state === 'invited') writeJoin(transaction, participant, user);
+      return isAttending(participant);
+    },
+  );
+
+  // Someone who declined or left no longer counts toward the limit, so it is checked again.
+  if (!isCounted) {
+    await changeMeeting(meetingId, (transaction, { meeting, participants }) => {
+      assertOpen(meeting, now);
+      const participant = participants.find(({ id }) => id === participantId);
+      // A concurrent removal deletes the row; a concurrent account deletion erases its suffix.
+      if (!participant?.phoneSuffix) throw createNotJoinedRefusal(meetingId);
+      if (participant.state === 'joined') return;
+      assertCapacity(participants, 1);
+      writeJoin(transaction, participant, user);
+    });
+  }
+  await removeInvitedMeeting(user.id, meetingId);
+}
+
+export async function declineInvite(call: UserCall<'declineInvite'>): Promise<void> {
+  const { user, input, now } = call;
+  const { meetingId, participantId } = await readOwnInvite(user, input);
+
+  await changeParticipant(meetingId, participantId, (transaction, participant, meeting) => {
+    assertOpen(meeting, now);
+    if (participant.state === 'joined') {
+      throw new RefusalError('already-joined', 'state is joined; call leaveMeeting instead');
+    }
+    if (participant.state === 'invited') {
+      updateParticipant(transaction, participant, { state: 'declined' });
+    }
+  });
+  await removeInvitedMeeting(user.id, meetingId);
+}
