@@ -12,8 +12,7 @@ import { buildPlaceData } from './places/buildPlaceData';
 import { PlaceSources } from './places/placeSources';
 import { MAP_FILE_NAME, REGION_FILE_NAME, replaceRegionDirectory } from './regionDirectory';
 import { buildRoutingTiles } from './routing/buildRoutingTiles';
-import { getTileFeatures, type TileFeature } from './tiles/shortbread';
-import { writeMapArchive } from './tiles/writeMapArchive';
+import { MapBuilder } from './tiles/mapBuilder';
 
 interface BuildOptions {
   extractPath: string;
@@ -29,12 +28,12 @@ async function writeRegion(
 ): Promise<Region> {
   reportProgress(`Reading ${path.basename(extractPath)}`);
   const placeSources = new PlaceSources();
-  const tileFeatures: TileFeature[] = [];
+  const mapBuilder = new MapBuilder();
   const { headerBounds, coastlines } = await readFeatures(
     readElementBlocks(extractPath),
     (feature) => {
       placeSources.addFeature(feature);
-      tileFeatures.push(...getTileFeatures(feature));
+      mapBuilder.addFeature(feature);
     },
   );
   const description = describeRegion(placeSources, headerBounds);
@@ -51,7 +50,7 @@ async function writeRegion(
   );
 
   reportProgress('Writing map tiles');
-  await writeMapArchive(path.join(directory, MAP_FILE_NAME), region, tileFeatures, coastlines);
+  await mapBuilder.writeArchive(path.join(directory, MAP_FILE_NAME), region, coastlines);
 
   reportProgress('Building routing tiles');
   await buildRoutingTiles(extractPath, directory);

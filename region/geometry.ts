@@ -40,12 +40,15 @@ export function getSegments(line: Position[]): [Position, Position][] {
 }
 
 export function isInsideRing([lon, lat]: Position, ring: Position[]): boolean {
-  const crossings = getSegments(ring).filter(
-    ([[fromLon, fromLat], [toLon, toLat]]) =>
-      fromLat > lat !== toLat > lat &&
-      lon < fromLon + ((toLon - fromLon) * (lat - fromLat)) / (toLat - fromLat),
-  );
-  return crossings.length % 2 === 1;
+  let isInside = false;
+  for (let index = 1; index < ring.length; index++) {
+    const from = ring[index - 1]!;
+    const to = ring[index]!;
+    if (from[1] > lat === to[1] > lat) continue;
+    const [crossingLon] = interpolatePosition(from, to, (lat - from[1]) / (to[1] - from[1]));
+    if (lon < crossingLon) isInside = !isInside;
+  }
+  return isInside;
 }
 
 /** In square degrees; positive for a counterclockwise ring. */

@@ -16,8 +16,9 @@ import {
   interpolatePosition,
   type Position,
 } from '../geometry';
+import { getOutline } from '../osm/osmGeometry';
 import type { LocalityIndex } from './localityIndex';
-import { getOutline, type PlaceSources } from './placeSources';
+import type { PlaceSources } from './placeSources';
 
 const PATH_POINT_SPACING_M = 50;
 const MAX_HOUSE_NUMBER_LENGTH = 19;

@@ -4,10 +4,11 @@ import { AddressIndex } from '../../functions/src/places/addressIndex';
 import { groupItems } from '../../functions/src/places/groupItems';
 import type { Street, Venue } from '../../functions/src/places/placeData';
 import { getComparisonKey } from '../../functions/src/places/searchTerms';
+import { containsPoint } from '../osm/osmGeometry';
 import type { Tags } from '../osm/osmTypes';
 import { parseHouseNumbers, parseStreetName } from './buildStreets';
 import type { LocalityIndex } from './localityIndex';
-import { containsPoint, locateVenue } from './locateVenue';
+import { locateVenue } from './locateVenue';
 import type { PlaceSources, VenueFeature } from './placeSources';
 
 const DUPLICATE_DISTANCE_M = 100;
@@ -22,7 +23,7 @@ const NAME_KEYS = [
   'brand',
   'iata',
 ];
-const KIND_KEYS = ['cuisine', 'shop', 'sport', 'tourism', 'historic'];
+const KIND_KEYS = ['amenity', 'cuisine', 'shop', 'sport', 'tourism', 'historic'];
 const BUILDING_NAME_BY_RELIGION = new Map<string | undefined, string>([
   ['christian', 'church'],
   ['jewish', 'synagogue'],
@@ -40,8 +41,8 @@ function isSameVenue(first: VenueFeature, second: VenueFeature): boolean {
   return (
     (first.category === second.category || isGeneric(first) || isGeneric(second)) &&
     (getDistanceM(first.center, second.center) <= DUPLICATE_DISTANCE_M ||
-      containsPoint(first, second.center) ||
-      containsPoint(second, first.center))
+      containsPoint(first.geometry, second.center) ||
+      containsPoint(second.geometry, first.center))
   );
 }
 
@@ -60,12 +61,10 @@ function mergeDuplicates(sameNameFeatures: VenueFeature[]): VenueFeature[] {
 }
 
 function getAliases(tags: Tags): string[] {
-  return [
-    ...[...NAME_KEYS, ...KIND_KEYS].map((key) => tags[key]),
-    tags.amenity === 'place_of_worship'
-      ? BUILDING_NAME_BY_RELIGION.get(tags.religion)
-      : tags.amenity,
-  ].filter((alias): alias is string => alias !== undefined && alias !== 'yes');
+  const aliases = [...NAME_KEYS, ...KIND_KEYS].map((key) => tags[key]);
+  if (tags.amenity === 'place_of_worship')
+    aliases.push(BUILDING_NAME_BY_RELIGION.get(tags.religion));
+  return aliases.filter((alias) => alias !== undefined).filter((alias) => alias !== 'yes');
 }
 
 export function buildVenues(

@@ -1,27 +1,35 @@
 import { getDistanceM, type Coordinates } from '../../domain/geo';
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
+import { isInsideBounds } from '../../domain/region';
 import { truncateText } from '../../domain/text';
 import { groupItems } from '../../functions/src/places/groupItems';
 import { createPointColumns } from '../../functions/src/places/placeData';
 import { PointIndex } from '../../functions/src/places/pointIndex';
 import { findMinimum } from '../findMinimum';
-import type { PlaceSources, Settlement } from './placeSources';
+import { containsPoint } from '../osm/osmGeometry';
+import type { Boundary, PlaceSources, Settlement } from './placeSources';
 
 /** A rarer `addr:city` that names no mapped settlement is taken for a misspelling. */
 const MIN_CITY_ADDRESS_COUNT = 5;
-const MAX_NEIGHBOR_DISTANCE_M = 500;
+const MAX_NEIGHBOR_DISTANCE_M = 300;
+const MUNICIPALITY_ADMIN_LEVEL = '8';
 
 /** Names the town that a point belongs to, also in extracts without boundaries. */
 export class LocalityIndex {
   private readonly settlements: Settlement[];
   private readonly localityByCity = new Map<string | undefined, string>();
+  private readonly localityByCell = new Map<string, string>();
+  private readonly municipalities: Boundary[];
   private readonly cityPoints: PointIndex<string>;
 
   constructor(
-    { addresses, settlements }: PlaceSources,
+    { addresses, settlements, boundaries }: PlaceSources,
     private readonly regionName: string,
   ) {
     this.settlements = settlements;
+    this.municipalities = boundaries.filter(
+      ({ tags }) => tags.admin_level === MUNICIPALITY_ADMIN_LEVEL,
+    );
     const settlementNames = new Set(settlements.map(({ name }) => name));
     const addressesByCity = groupItems(addresses, ({ city = '' }) => city);
     for (const [city, { length: addressCount }] of addressesByCity) {
@@ -37,15 +45,28 @@ export class LocalityIndex {
     );
   }
 
-  /** Uses `taggedCity`, then the city of a neighboring address, then the nearest settlement. */
+  /** Uses `taggedCity` where it is credible, and the surroundings of `point` otherwise. */
   findLocality(point: Coordinates, taggedCity?: string): string {
+    const taggedLocality = this.localityByCity.get(taggedCity);
+    if (taggedLocality) return taggedLocality;
+
+    // Points in one cell of about 100 m share a result, which bounds the number of polygon tests.
+    const cellKey = `${point.lat.toFixed(3)},${point.lon.toFixed(3)}`;
+    const locality = this.localityByCell.get(cellKey) ?? this.inferLocality(point);
+    this.localityByCell.set(cellKey, locality);
+    return locality;
+  }
+
+  private inferLocality(point: Coordinates): string {
+    const neighborCity = this.cityPoints.findNearestPoint(point, MAX_NEIGHBOR_DISTANCE_M)?.item;
+    const isAroundPoint = ({ bounds, geometry }: Boundary): boolean =>
+      isInsideBounds(point, bounds) && containsPoint(geometry, point);
+    const getRelativeDistance = ({ center, radiusM }: Settlement): number =>
+      getDistanceM(point, center) / radiusM;
     return (
-      this.localityByCity.get(taggedCity) ??
-      this.localityByCity.get(
-        this.cityPoints.findNearestPoint(point, MAX_NEIGHBOR_DISTANCE_M)?.item,
-      ) ??
-      findMinimum(this.settlements, ({ center, radiusM }) => getDistanceM(point, center) / radiusM)
-        ?.name ??
+      this.localityByCity.get(neighborCity) ??
+      this.municipalities.find(isAroundPoint)?.name ??
+      findMinimum(this.settlements, getRelativeDistance)?.name ??
       this.regionName
     );
   }

@@ -9,23 +9,11 @@ import {
 import { ARRIVAL_RADIUS_M } from '../../domain/limits';
 import type { AddressIndex } from '../../functions/src/places/addressIndex';
 import { findMinimum } from '../findMinimum';
-import {
-  convertToCoordinates,
-  getSignedArea,
-  isInsideRing,
-  type Polygon,
-  type Position,
-} from '../geometry';
-import { getOutline, type NamedFeature, type PlaceSources } from './placeSources';
+import { convertToCoordinates, getSignedArea, type Polygon, type Position } from '../geometry';
+import { containsPoint, getOutline } from '../osm/osmGeometry';
+import type { NamedFeature, PlaceSources } from './placeSources';
 
 const INTERIOR_POINT_PRECISION_M = 2;
-
-export function containsPoint({ geometry }: NamedFeature, { lon, lat }: Coordinates): boolean {
-  return (
-    geometry.type === 'MultiPolygon' &&
-    geometry.coordinates.some(([outerRing]) => isInsideRing([lon, lat], outerRing))
-  );
-}
 
 /** The point of `polygon` that is farthest from its outline. */
 function findInteriorPoint(
@@ -49,7 +37,7 @@ function findMainTerminal(
   terminals: NamedFeature[],
 ): NamedFeature | undefined {
   return findMinimum(
-    terminals.filter(({ center }) => containsPoint(airport, center)),
+    terminals.filter(({ center }) => containsPoint(airport.geometry, center)),
     ({ geometry }) => -Math.abs(getSignedArea(getOutline(geometry))),
   );
 }

@@ -2,14 +2,9 @@ import type { Coordinates } from '../../domain/geo';
 import { MAX_LABEL_LENGTH, MAX_PLACE_NAME_LENGTH } from '../../domain/limits';
 import type { PlaceCategory } from '../../domain/placeCategory';
 import { truncateText } from '../../domain/text';
-import {
-  convertToCoordinates,
-  getBounds,
-  getBoundsCenter,
-  type Bounds,
-  type Position,
-} from '../geometry';
-import type { OsmFeature, OsmGeometry } from '../osm/osmTypes';
+import { getBounds, type Bounds } from '../geometry';
+import { getCenter, getOutline } from '../osm/osmGeometry';
+import type { OsmFeature } from '../osm/osmTypes';
 import { createTagLookup } from '../osm/tagTable';
 import { getVenueCategory } from './venueCategory';
 
@@ -27,7 +22,11 @@ export interface Settlement extends NamedFeature {
   radiusM: number;
 }
 
-export interface AddressPoint extends Coordinates {
+export interface Boundary extends NamedFeature {
+  bounds: Bounds;
+}
+
+interface AddressPoint extends Coordinates {
   streetName: string;
   /** As tagged; can be a list such as "5067,5069". */
   houseNumber: string;
@@ -54,19 +53,6 @@ const isStreet = createTagLookup([
   ['highway=*', true],
 ]);
 
-/** The point, the line, or the outer rings of an area. */
-export function getOutline(geometry: OsmGeometry): Position[] {
-  if (geometry.type === 'Point') return [geometry.coordinates];
-  if (geometry.type === 'LineString') return geometry.coordinates;
-  return geometry.coordinates.flatMap(([outerRing]) => outerRing);
-}
-
-function getCenter(geometry: OsmGeometry): Coordinates {
-  return geometry.type === 'LineString'
-    ? convertToCoordinates(geometry.coordinates[Math.floor(geometry.coordinates.length / 2)]!)
-    : getBoundsCenter(getBounds(getOutline(geometry)));
-}
-
 /** Keeps the parts of the feature stream that the place index and the region's description need. */
 export class PlaceSources {
   readonly venues: VenueFeature[] = [];
@@ -74,7 +60,7 @@ export class PlaceSources {
   readonly addresses: AddressPoint[] = [];
   readonly settlements: Settlement[] = [];
   readonly terminals: NamedFeature[] = [];
-  readonly boundaries: { name: string; bounds: Bounds }[] = [];
+  readonly boundaries: Boundary[] = [];
   /** One point of every road, named or not. */
   readonly roadPoints: Coordinates[] = [];
   /** Keyed by `String(position)`, since an entrance is a vertex of its area's outline. */
@@ -111,7 +97,7 @@ export class PlaceSources {
     const radiusM = getSettlementRadiusM(tags);
     if (radiusM) this.settlements.push({ ...feature, name, radiusM });
     if (geometry.type === 'MultiPolygon' && tags.boundary === 'administrative') {
-      this.boundaries.push({ name, bounds: getBounds(getOutline(geometry)) });
+      this.boundaries.push({ ...feature, name, bounds: getBounds(getOutline(geometry)) });
     }
   }
 }

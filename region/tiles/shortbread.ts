@@ -98,6 +98,7 @@ export function getTileFeatures({ tags, geometry }: OsmFeature): TileFeature[] {
   const { name } = tags;
 
   if (layer === 'water_lines' && tags.tunnel) return [];
+  if (kind === 'rail' && tags.service) return [];
   if (layer === 'place_labels') {
     return name ? [{ layer, minZoom, geometry, properties: { kind, name } }] : [];
   }

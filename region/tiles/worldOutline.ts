@@ -25,7 +25,7 @@ function unwrapLongitudes(line: Position[]): Position[] {
 function unwrapPolygon(polygon: Position[][]): Position[][] {
   const rings = polygon.map(unwrapLongitudes);
   // Antarctica's coast circles the pole, so it ends 360° from its start and closes along the pole.
-  const polarCoast = rings.findLast((ring) => Math.abs(ring[0]![0]! - ring.at(-1)![0]!) > 180);
+  const polarCoast = rings.find((ring) => Math.abs(ring[0]![0]! - ring.at(-1)![0]!) > 180);
   if (!polarCoast) return rings;
   const [start, end] = [polarCoast[0]!, polarCoast.at(-1)!];
   return [[...polarCoast, [end[0]!, -90], [start[0]!, -90], start]];

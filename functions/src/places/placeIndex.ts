@@ -1,5 +1,6 @@
 import { getDistanceM, type Coordinates } from '../../../domain/geo';
 import type { Place } from '../../../domain/place';
+import { normalizeText } from '../../../domain/text';
 import { AddressIndex } from './addressIndex';
 import { getCategoryPhrases } from './categoryPhrases';
 import { groupItems } from './groupItems';
@@ -63,8 +64,10 @@ export function createPlaceIndex({ center, venues, streets }: PlaceData): PlaceI
   return {
     searchPlaces(query, origin = center): Place[] {
       const terms = splitTerms(query);
-      if (terms.length === 0) return [];
       const queryKey = terms.join('');
+      // A lone letter among symbols, as in "<b>" or ":-D", is not the start of a name.
+      if (!queryKey || (queryKey.length === 1 && normalizeText(query).length > 1)) return [];
+
       const exactMatches = placesByName.get(queryKey) ?? [];
       const otherMatches = placesByCategoryPhrase.get(queryKey) ?? findMatches(terms);
       const rankedPlaces = new Set([

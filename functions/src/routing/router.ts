@@ -30,6 +30,7 @@ export async function loadRouter(regionDirectory: string): Promise<Router> {
   await access(path.join(regionDirectory, ROUTING_DIRECTORY_NAME));
   // Imported here so that functions which never route do not load the native library.
   const { Actor } = await import('@valhallajs/valhallajs');
+  // The binding keeps one engine per worker thread, so concurrent calls need no queue.
   const actor = new Actor(createValhallaConfig(regionDirectory));
 
   return {
