@@ -12,6 +12,7 @@ import { buildPlaceData } from './places/buildPlaceData';
 import { PlaceSources } from './places/placeSources';
 import { MAP_FILE_NAME, REGION_FILE_NAME, replaceRegionDirectory } from './regionDirectory';
 import { buildRoutingTiles } from './routing/buildRoutingTiles';
+import { CountryCounter } from './routing/country';
 import { MapBuilder } from './tiles/mapBuilder';
 
 interface BuildOptions {
@@ -28,11 +29,13 @@ async function writeRegion(
 ): Promise<Region> {
   reportProgress(`Reading ${path.basename(extractPath)}`);
   const placeSources = new PlaceSources();
+  const countryCounter = new CountryCounter();
   const mapBuilder = new MapBuilder();
   const { headerBounds, coastlines } = await readFeatures(
     readElementBlocks(extractPath),
     (feature) => {
       placeSources.addFeature(feature);
+      countryCounter.addFeature(feature);
       mapBuilder.addFeature(feature);
     },
   );
@@ -52,8 +55,9 @@ async function writeRegion(
   reportProgress('Writing map tiles');
   await mapBuilder.writeArchive(path.join(directory, MAP_FILE_NAME), region, coastlines);
 
-  reportProgress('Building routing tiles');
-  await buildRoutingTiles(extractPath, directory);
+  const countryCode = countryCounter.getCountryCode();
+  reportProgress(`Building routing tiles with ${countryCode ?? 'default'} access rules`);
+  await buildRoutingTiles(extractPath, directory, countryCode);
   return region;
 }
 

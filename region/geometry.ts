@@ -6,6 +6,8 @@ export type Position = [lon: number, lat: number];
 export type Polygon = [Position[], ...Position[][]];
 export type Bounds = Region['bounds'];
 
+export const WORLD_BOUNDS = { west: -180, south: -90, east: 180, north: 90 };
+
 /** Five decimal digits, about one metre. */
 const COORDINATE_SCALE = 1e5;
 
@@ -29,6 +31,16 @@ export function getBounds(positions: Position[]): Bounds {
 
 export function getBoundsCenter({ west, south, east, north }: Bounds): Coordinates {
   return convertToCoordinates([(west + east) / 2, (south + north) / 2]);
+}
+
+/** Clockwise from the north-west. */
+export function getCorners({ west, south, east, north }: Bounds): Position[] {
+  return [
+    [west, north],
+    [east, north],
+    [east, south],
+    [west, south],
+  ];
 }
 
 export function interpolatePosition(from: Position, to: Position, fraction: number): Position {

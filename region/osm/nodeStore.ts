@@ -1,7 +1,6 @@
 import type { Position } from '../geometry';
-import type { OsmNode } from './osmTypes';
+import { UNITS_PER_DEGREE, type OsmNode } from './osmTypes';
 
-const UNITS_PER_DEGREE = 1e7;
 const MAX_BUFFER_BYTES = 2 ** 30;
 const GROWTH_NODE_COUNT = 65_536;
 

@@ -1,5 +1,8 @@
 import type { Polygon, Position } from '../geometry';
 
+/** OpenStreetMap stores coordinates as integers with seven decimal digits. */
+export const UNITS_PER_DEGREE = 1e7;
+
 export type Tags = Partial<Record<string, string>>;
 
 interface OsmHeader {

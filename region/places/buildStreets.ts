@@ -5,7 +5,7 @@ import { MAX_PLACE_NAME_LENGTH } from '../../domain/limits';
 import type { PlaceCategory } from '../../domain/placeCategory';
 import { truncateText } from '../../domain/text';
 import { groupItems } from '../../functions/src/places/groupItems';
-import { createPointColumns, type Street } from '../../functions/src/places/placeData';
+import { createSearchEntry, encodePoints, type Street } from '../../functions/src/places/placeData';
 import { getComparisonKey } from '../../functions/src/places/searchTerms';
 import { findMinimum } from '../findMinimum';
 import {
@@ -61,16 +61,17 @@ function createStreet(
   const points = pathPoints.length > 0 ? pathPoints : housePoints;
   const center = getBoundsCenter(getBounds(points.map(({ lon, lat }) => [lon, lat])));
   return {
-    place: {
+    ...createSearchEntry({
       // A street is many ways, so its name and locality identify it across builds.
       providerId: `street/${createHash('sha256').update(streetKey).digest('hex').slice(0, 16)}`,
       name,
       category: 'Street' satisfies PlaceCategory,
       address: locality,
       ...pickCoordinates(findMinimum(points, (point) => getDistanceM(center, point))!),
-    },
-    path: createPointColumns(pathPoints),
-    houses: { numbers: [...pointByHouseNumber.keys()], ...createPointColumns(housePoints) },
+    }),
+    pathPoints: encodePoints(pathPoints),
+    houseNumbers: [...pointByHouseNumber.keys()].join(','),
+    housePoints: encodePoints(housePoints),
   };
 }
 

@@ -2,7 +2,11 @@ import { getDistanceM, type Coordinates } from '../../domain/geo';
 import type { PlaceCategory } from '../../domain/placeCategory';
 import { AddressIndex } from '../../functions/src/places/addressIndex';
 import { groupItems } from '../../functions/src/places/groupItems';
-import type { Street, Venue } from '../../functions/src/places/placeData';
+import {
+  createSearchEntry,
+  type SearchEntry,
+  type Street,
+} from '../../functions/src/places/placeData';
 import { getComparisonKey } from '../../functions/src/places/searchTerms';
 import { containsPoint } from '../osm/osmGeometry';
 import type { Tags } from '../osm/osmTypes';
@@ -71,7 +75,7 @@ export function buildVenues(
   sources: PlaceSources,
   streets: Street[],
   localities: LocalityIndex,
-): Venue[] {
+): SearchEntry[] {
   const addressIndex = new AddressIndex(streets);
 
   function formatAddress({ tags, category }: VenueFeature, point: Coordinates): string {
@@ -89,9 +93,13 @@ export function buildVenues(
   return [...featuresByName.values()].flatMap(mergeDuplicates).map((venue) => {
     const { id, name, category, tags } = venue;
     const point = locateVenue(venue, sources, addressIndex);
-    return {
-      place: { providerId: id, name, category, address: formatAddress(venue, point), ...point },
-      aliases: getAliases(tags),
+    const place = {
+      providerId: id,
+      name,
+      category,
+      address: formatAddress(venue, point),
+      ...point,
     };
+    return createSearchEntry(place, [category, ...getAliases(tags)]);
   });
 }

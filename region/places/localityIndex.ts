@@ -3,7 +3,6 @@ import { MAX_LABEL_LENGTH } from '../../domain/limits';
 import { isInsideBounds } from '../../domain/region';
 import { truncateText } from '../../domain/text';
 import { groupItems } from '../../functions/src/places/groupItems';
-import { createPointColumns } from '../../functions/src/places/placeData';
 import { PointIndex } from '../../functions/src/places/pointIndex';
 import { findMinimum } from '../findMinimum';
 import { containsPoint } from '../osm/osmGeometry';
@@ -41,7 +40,7 @@ export class LocalityIndex {
       }
     }
     this.cityPoints = new PointIndex([...addressesByCity.keys()], (city) =>
-      createPointColumns(addressesByCity.get(city)!),
+      addressesByCity.get(city)!,
     );
   }
 

@@ -2,7 +2,7 @@ import { Compression, S2PMTilesWriter, TileType } from 's2-pmtiles';
 import { FileWriter } from 's2-pmtiles/file';
 
 import type { Region } from '../../domain/region';
-import type { Position } from '../geometry';
+import { WORLD_BOUNDS, type Position } from '../geometry';
 import type { OsmFeature } from '../osm/osmTypes';
 import { buildOceanPolygons } from './ocean';
 import { getTileFeatures, MAX_REGION_ZOOM, MIN_REGION_ZOOM } from './shortbread';
@@ -10,7 +10,6 @@ import { TileSet } from './tileSet';
 import { loadWorldOutline } from './worldOutline';
 
 const MAX_WORLD_ZOOM = 4;
-const WORLD_BOUNDS = { west: -180, south: -90, east: 180, north: 90 };
 
 /** Collects the region's features, then writes them and the world outline to a PMTiles archive. */
 export class MapBuilder {

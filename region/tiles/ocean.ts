@@ -1,5 +1,6 @@
 import {
   assemblePolygons,
+  getCorners,
   getSegments,
   interpolatePosition,
   type Bounds,
@@ -81,13 +82,7 @@ function traceBorder(
   sections: Position[][],
   bounds: Bounds,
 ): { corners: Position[]; nextSection: Position[] } {
-  const { west, south, east, north } = bounds;
-  const cornerByOffset: Position[] = [
-    [west, north],
-    [east, north],
-    [east, south],
-    [west, south],
-  ];
+  const cornerByOffset = getCorners(bounds);
   const exitOffset = projectOntoBorder(exit, bounds).offset;
   const { section, entryOffset } = sections
     .map((section) => {
@@ -135,13 +130,6 @@ export function buildOceanPolygons(coastlines: Position[][], bounds: Bounds): Po
   if (sections.length > 0) return assemblePolygons(connectSections(sections, bounds), islands);
   if (islands.length === 0) return [];
 
-  const { west, south, east, north } = bounds;
-  const border: Position[] = [
-    [west, north],
-    [east, north],
-    [east, south],
-    [west, south],
-    [west, north],
-  ];
-  return [[border, ...islands]];
+  const corners = getCorners(bounds);
+  return [[[...corners, corners[0]!], ...islands]];
 }

@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../../domain/geo';
 import type { Place } from '../../../domain/place';
-import { createHousePlace, getPoint, type Street } from './placeData';
+import { createHousePlaces, decodePoints, type Street } from './placeData';
 import { PointIndex } from './pointIndex';
 
 const ADJACENT_DISTANCE_M = 60;
@@ -12,8 +12,8 @@ export class AddressIndex {
   private readonly paths: PointIndex<Street>;
 
   constructor(streets: Street[]) {
-    this.houses = new PointIndex(streets, (street) => street.houses);
-    this.paths = new PointIndex(streets, (street) => street.path);
+    this.houses = new PointIndex(streets, (street) => decodePoints(street.housePoints));
+    this.paths = new PointIndex(streets, (street) => decodePoints(street.pathPoints));
   }
 
   /** Prefers an adjacent house, then an adjacent street, to a house farther away. */
@@ -29,11 +29,16 @@ export class AddressIndex {
   /** The result is located where the street passes closest to `point`. */
   findNearestStreet(point: Coordinates, maxDistanceM: number): Place | undefined {
     const nearest = this.paths.findNearestPoint(point, maxDistanceM);
-    return nearest && { ...nearest.item.place, ...getPoint(nearest.item.path, nearest.pointIndex) };
+    return (
+      nearest && {
+        ...nearest.item.place,
+        ...decodePoints(nearest.item.pathPoints)[nearest.pointIndex],
+      }
+    );
   }
 
   private findNearestHouse(point: Coordinates, maxDistanceM: number): Place | undefined {
     const nearest = this.houses.findNearestPoint(point, maxDistanceM);
-    return nearest && createHousePlace(nearest.item, nearest.pointIndex);
+    return nearest && createHousePlaces(nearest.item, [nearest.pointIndex])[0];
   }
 }

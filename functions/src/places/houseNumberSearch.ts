@@ -1,10 +1,12 @@
 import type { Place } from '../../../domain/place';
-import { createHousePlace, type Street } from './placeData';
+import { createHousePlaces, type Street } from './placeData';
 import { getComparisonKey } from './searchTerms';
 
 /** What can follow the digits of a house number: "70 A", "4032 bis", "12-2". */
 const NUMBER_SUFFIX = /^([a-z]|bis|\d{1,2})$/;
 const MIN_STREET_QUERY_LENGTH = 3;
+/** A partly typed number is completed only once the street is nearly unambiguous. */
+const MAX_COMPLETED_STREET_COUNT = 10;
 
 interface AddressQuery {
   numberKey: string;
@@ -37,20 +39,25 @@ function startsWithDigit(term: string): boolean {
 }
 
 function findHouses(streets: Street[], { numberKey, isNumberLast }: AddressQuery): Place[] {
-  const exactHouses: Place[] = [];
-  const partialHouses: Place[] = [];
-  for (const street of streets) {
-    street.houses.numbers.forEach((houseNumber, houseIndex) => {
-      if (houseNumber[0] !== numberKey[0]) return;
-      const houseKey = /\D/.test(houseNumber) ? getComparisonKey(houseNumber) : houseNumber;
-      if (houseKey === numberKey) {
-        exactHouses.push(createHousePlace(street, houseIndex));
-      } else if (isNumberLast && houseKey.startsWith(numberKey)) {
-        partialHouses.push(createHousePlace(street, houseIndex));
-      }
+  const digits = numberKey.replace(/\D.*/, '');
+  const candidateStreets = streets.filter(({ houseNumbers }) => houseNumbers.includes(digits));
+
+  function filterHouses(isMatch: (houseKey: string) => boolean): Place[] {
+    return candidateStreets.flatMap((street) => {
+      const houseIndexes: number[] = [];
+      street.houseNumbers.split(',').forEach((houseNumber, houseIndex) => {
+        if (houseNumber.startsWith(digits) && isMatch(getComparisonKey(houseNumber))) {
+          houseIndexes.push(houseIndex);
+        }
+      });
+      return createHousePlaces(street, houseIndexes);
     });
   }
-  return exactHouses.length > 0 ? exactHouses : partialHouses;
+
+  const houses = filterHouses((houseKey) => houseKey === numberKey);
+  if (houses.length > 0 || !isNumberLast || streets.length > MAX_COMPLETED_STREET_COUNT)
+    return houses;
+  return filterHouses((houseKey) => houseKey.startsWith(numberKey));
 }
 
 /** The houses that `terms` name, and the streets that they name apart from the number. */

@@ -1,58 +1,70 @@
+import polyline from '@mapbox/polyline';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Coordinates } from '../../../domain/geo';
 import type { Place } from '../../../domain/place';
 import type { PlaceCategory } from '../../../domain/placeCategory';
+import { getNameTerms } from './searchTerms';
 
 export const PLACES_FILE_NAME = 'places.json';
 
-/** Points as parallel arrays, which parse several times faster than one object per point. */
-export interface PointColumns {
-  lats: number[];
-  lons: number[];
+export interface SearchEntry {
+  place: Place;
+  /** The terms that find the place, separated by spaces. */
+  terms: string;
 }
 
-export interface Venue {
-  place: Place;
-  /** Other names of the venue, and words such as its cuisine. Searched, never shown. */
-  aliases: string[];
-}
-
-export interface Street {
-  /** Its `address` is the locality. */
-  place: Place;
+/**
+ * The `address` of its place is the locality. Its lists are packed into strings, which parse
+ * several times faster than arrays.
+ */
+export interface Street extends SearchEntry {
   /** Points along the street; empty for a street that only addresses mention. */
-  path: PointColumns;
-  houses: PointColumns & { numbers: string[] };
+  pathPoints: string;
+  /** Separated by commas. */
+  houseNumbers: string;
+  /** One point per entry of `houseNumbers`. */
+  housePoints: string;
 }
 
 /** The content of `PLACES_FILE_NAME`, written by the region builder. */
 export interface PlaceData {
   center: Coordinates;
-  venues: Venue[];
+  venues: SearchEntry[];
   streets: Street[];
 }
 
 export async function readPlaceData(regionDirectory: string): Promise<PlaceData> {
-  return JSON.parse(await readFile(path.join(regionDirectory, PLACES_FILE_NAME), 'utf8'));
+  const content = await readFile(path.join(regionDirectory, PLACES_FILE_NAME));
+  return JSON.parse(content.toString());
 }
 
-export function getPoint({ lats, lons }: PointColumns, index: number): Coordinates {
-  return { lat: lats[index]!, lon: lons[index]! };
+/** `aliases` are searched but never shown: other names, or words such as a cuisine. */
+export function createSearchEntry(place: Place, aliases: string[] = []): SearchEntry {
+  return { place, terms: getNameTerms([place.name, ...aliases].join(' ')).join(' ') };
 }
 
-export function createPointColumns(points: Coordinates[]): PointColumns {
-  return { lats: points.map(({ lat }) => lat), lons: points.map(({ lon }) => lon) };
+export function encodePoints(points: Coordinates[]): string {
+  return polyline.encode(points.map(({ lat, lon }) => [lat, lon]));
 }
 
-export function createHousePlace({ place, houses }: Street, houseIndex: number): Place {
-  const houseNumber = houses.numbers[houseIndex];
-  return {
-    providerId: `${place.providerId}/${houseNumber}`,
-    name: `${place.name} ${houseNumber}`,
+export function decodePoints(encodedPoints: string): Coordinates[] {
+  return polyline.decode(encodedPoints).map(([lat, lon]) => ({ lat, lon }));
+}
+
+export function createHousePlaces(
+  { place, houseNumbers, housePoints }: Street,
+  houseIndexes: number[],
+): Place[] {
+  if (houseIndexes.length === 0) return [];
+  const numbers = houseNumbers.split(',');
+  const points = decodePoints(housePoints);
+  return houseIndexes.map((index) => ({
+    providerId: `${place.providerId}/${numbers[index]}`,
+    name: `${place.name} ${numbers[index]}`,
     category: 'Address' satisfies PlaceCategory,
     address: place.address,
-    ...getPoint(houses, houseIndex),
-  };
+    ...points[index]!,
+  }));
 }

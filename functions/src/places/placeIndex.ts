@@ -6,7 +6,7 @@ import { getCategoryPhrases } from './categoryPhrases';
 import { groupItems } from './groupItems';
 import { searchHouseNumbers } from './houseNumberSearch';
 import { readPlaceData, type PlaceData } from './placeData';
-import { getComparisonKey, getNameTerms, splitTerms } from './searchTerms';
+import { getComparisonKey, splitTerms } from './searchTerms';
 import { TextIndex } from './textIndex';
 
 const MAX_RESULT_COUNT = 20;
@@ -21,12 +21,16 @@ export interface PlaceIndex {
   findNearestAddress(point: Coordinates): Place | undefined;
 }
 
+/** Keeps a bounded sorted list, because a short prefix matches thousands of places. */
 function selectNearestPlaces(places: Place[], origin: Coordinates): Place[] {
-  return places
-    .map((place) => ({ place, distanceM: getDistanceM(origin, place) }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ place }) => place);
+  const nearest: { place: Place; distanceM: number }[] = [];
+  for (const place of places) {
+    const distanceM = getDistanceM(origin, place);
+    if (distanceM >= (nearest[MAX_RESULT_COUNT - 1]?.distanceM ?? Infinity)) continue;
+    nearest.push({ place, distanceM });
+    nearest.sort((first, second) => first.distanceM - second.distanceM).splice(MAX_RESULT_COUNT);
+  }
+  return nearest.map(({ place }) => place);
 }
 
 export function createPlaceIndex({ center, venues, streets }: PlaceData): PlaceIndex {
@@ -40,10 +44,8 @@ export function createPlaceIndex({ center, venues, streets }: PlaceData): PlaceI
       getCategoryPhrases(category).map((phrase) => [getComparisonKey(phrase), places]),
     ),
   );
-  const venueIndex = new TextIndex(venues, ({ place, aliases }) =>
-    getNameTerms([place.name, ...aliases, place.category].join(' ')),
-  );
-  const streetIndex = new TextIndex(streets, ({ place }) => getNameTerms(place.name));
+  const venueIndex = new TextIndex(venues);
+  const streetIndex = new TextIndex(streets);
   let addressIndex: AddressIndex | undefined;
 
   function findMatches(terms: string[]): Place[] {

@@ -40,7 +40,8 @@ export function splitTerms(text: string): string[] {
 
 /** Equal for texts that differ only in case, accents, punctuation and spacing. */
 export function getComparisonKey(text: string): string {
-  return splitTerms(text).join('');
+  // Most calls are for house numbers, which rarely need folding.
+  return /^\d+$/.test(text) ? text : splitTerms(text).join('');
 }
 
 /** The terms of `name` and their variants: "L'Amitié" yields both "lamitie" and "amitie". */
@@ -51,5 +52,5 @@ export function getNameTerms(name: string): string[] {
     name.replace(INNER_PUNCTUATION, ' '),
   ]);
   const terms = splitTerms([...spellings].join(' '));
-  return terms.concat(...terms.map((term) => ABBREVIATIONS.get(term) ?? []));
+  return [...new Set([...terms, ...terms.flatMap((term) => ABBREVIATIONS.get(term) ?? [])])];
 }

@@ -1,89 +1,90 @@
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
-import type { Place } from '../../../domain/place';
+import type { SearchEntry } from './placeData';
 import { getNameTerms } from './searchTerms';
 
 const MIN_TYPO_TERM_LENGTH = 4;
 const MIN_TWO_EDIT_TERM_LENGTH = 7;
 
-function getMaxEditDistance(term: string): number | false {
-  if (term.length < MIN_TYPO_TERM_LENGTH || /\d/.test(term)) return false;
-  return term.length < MIN_TWO_EDIT_TERM_LENGTH ? 1 : 2;
+/** Every way to swap two adjacent letters, a common typo that costs two Levenshtein edits. */
+function listTranspositions(term: string): string[] {
+  return Array.from(
+    { length: term.length - 1 },
+    (_, index) => term.slice(0, index) + term[index + 1] + term[index] + term.slice(index + 2),
+  );
 }
 
-function hasPrefix(terms: string[], prefix: string): boolean {
-  return terms.some((term) => term.startsWith(prefix));
-}
-
-/** Finds the items that match every term of a query, in any order. */
-export class TextIndex<Item extends { place: Place }> {
-  private readonly termLists: string[][];
+/**
+ * Finds the items that match every term of a query, in any order. Results are ordered by distance
+ * later, so this uses MiniSearch's radix tree without its relevance scoring.
+ */
+export class TextIndex<Item extends SearchEntry> {
+  private readonly itemIdsByTerm = new SearchableMap<number[]>();
   private readonly termsByAddress = new Map<string, string[]>();
-  private readonly miniSearch = new MiniSearch<{ id: number; text: string }>({
-    fields: ['text'],
-    tokenize: (text) => text.split(' '),
-    processTerm: (term) => term,
-    // A single letter is a prefix in a third of all names, so it matches only a name's initial.
-    searchOptions: { combineWith: 'AND', prefix: (term) => term.length > 1 },
-  });
 
-  constructor(
-    private readonly items: Item[],
-    getTerms: (item: Item) => string[],
-  ) {
-    this.termLists = items.map(getTerms);
-    this.miniSearch.addAll(
-      this.termLists.map((terms, id) => ({ id, text: [terms[0]?.[0], ...terms].join(' ') })),
-    );
+  constructor(private readonly items: Item[]) {
+    items.forEach((item, itemId) => {
+      for (const term of item.terms.split(' '))
+        this.itemIdsByTerm.fetch(term, () => []).push(itemId);
+    });
   }
 
   /** Each query term is a prefix of one of the item's terms. */
   findByPrefix(queryTerms: string[]): Item[] {
-    // Looking up only the longest term avoids scoring every name that contains "de" or "la".
-    const longestTerm = queryTerms.reduce((longest, term) =>
-      term.length > longest.length ? term : longest,
-    );
-    return this.findItems(longestTerm, (id) =>
-      queryTerms.every((term) => hasPrefix(this.termLists[id]!, term)),
-    );
+    return this.intersectPostings(queryTerms.map((term) => this.getPrefixPostings(term)));
   }
 
   /** Terms after the first may match the address instead, as in "pharmacy rivera". */
   findWithAddress([firstTerm = '', ...otherTerms]: string[]): Item[] {
-    return this.findItems(firstTerm, (id) =>
-      otherTerms.every(
-        (term) => hasPrefix(this.termLists[id]!, term) || hasPrefix(this.getAddressTerms(id), term),
-      ),
-    );
+    let items = this.findByPrefix([firstTerm]);
+    for (const term of otherTerms) {
+      if (items.length === 0) break;
+      const nameMatches = new Set(this.findByPrefix([firstTerm, term]));
+      items = items.filter((item) => nameMatches.has(item) || this.hasAddressPrefix(item, term));
+    }
+    return items;
   }
 
   findWithTypos(queryTerms: string[]): Item[] {
-    const fuzzyTerms = queryTerms.filter(getMaxEditDistance);
-    const exactTerms = queryTerms.filter((term) => !fuzzyTerms.includes(term));
-    return this.findItems(
-      fuzzyTerms.join(' '),
-      (id) => exactTerms.every((term) => hasPrefix(this.termLists[id]!, term)),
-      getMaxEditDistance,
+    return this.intersectPostings(
+      queryTerms.map((term) => [...this.getPrefixPostings(term), ...this.getTypoPostings(term)]),
     );
   }
 
-  private findItems(
-    query: string,
-    isMatch: (id: number) => boolean,
-    fuzzy?: typeof getMaxEditDistance,
-  ): Item[] {
-    return (
-      this.miniSearch
-        // Unlike `filter`, a boost of zero discards a document before it is scored.
-        .search(query, { fuzzy, boostDocument: (id) => Number(isMatch(id)) })
-        .map(({ id }) => this.items[id]!)
-    );
+  private getPrefixPostings(prefix: string): number[][] {
+    return [...this.itemIdsByTerm.atPrefix(prefix).values()];
   }
 
-  private getAddressTerms(id: number): string[] {
-    const { address } = this.items[id]!.place;
+  private getTypoPostings(term: string): number[][] {
+    if (term.length < MIN_TYPO_TERM_LENGTH || /\d/.test(term)) return [];
+    const maxEditDistance = term.length < MIN_TWO_EDIT_TERM_LENGTH ? 1 : 2;
+    return [
+      ...[...this.itemIdsByTerm.fuzzyGet(term, maxEditDistance).values()].map(
+        ([itemIds]) => itemIds,
+      ),
+      ...listTranspositions(term).map((variant) => this.itemIdsByTerm.get(variant) ?? []),
+    ];
+  }
+
+  /** The items that occur in at least one posting list of every query term. */
+  private intersectPostings(postingsByQueryTerm: number[][][]): Item[] {
+    const matchedTermCounts = new Uint8Array(this.items.length);
+    const matches: Item[] = [];
+    postingsByQueryTerm.forEach((postings, termIndex) => {
+      for (const itemIds of postings) {
+        for (const itemId of itemIds) {
+          if (matchedTermCounts[itemId] !== termIndex) continue;
+          matchedTermCounts[itemId] = termIndex + 1;
+          if (termIndex + 1 === postingsByQueryTerm.length) matches.push(this.items[itemId]!);
+        }
+      }
+    });
+    return matches;
+  }
+
+  private hasAddressPrefix({ place: { address } }: Item, prefix: string): boolean {
     const terms = this.termsByAddress.get(address) ?? getNameTerms(address);
     this.termsByAddress.set(address, terms);
-    return terms;
+    return terms.some((term) => term.startsWith(prefix));
   }
 }
