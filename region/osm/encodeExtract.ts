@@ -5,7 +5,7 @@ import { UNITS_PER_DEGREE, type OsmNode, type OsmRelation, type OsmWay } from '.
 
 // The field numbers are those of fileformat.proto and osmformat.proto in the OSM PBF format.
 
-export type DataElement = OsmNode | OsmWay | OsmRelation;
+type DataElement = OsmNode | OsmWay | OsmRelation;
 
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 const GROUP_FIELD_BY_TYPE = { node: 1, way: 3, relation: 4 };

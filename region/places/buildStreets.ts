@@ -18,7 +18,7 @@ import {
 } from '../geometry';
 import { getOutline } from '../osm/osmGeometry';
 import type { LocalityIndex } from './localityIndex';
-import type { PlaceSources } from './placeSources';
+import type { AddressPoint, PlaceSources } from './placeSources';
 
 const PATH_POINT_SPACING_M = 50;
 const MAX_HOUSE_NUMBER_LENGTH = 19;
@@ -51,6 +51,16 @@ function samplePath(line: Position[]): Coordinates[] {
       convertToCoordinates(interpolatePosition(from, to, (index + 0.5) / pointCount)),
     );
   });
+}
+
+/** A number that has a point of its own does not take the point that a list of numbers shares. */
+function addHouses({ pointByHouseNumber }: StreetDraft, address: AddressPoint): void {
+  const houseNumbers = parseHouseNumbers(address.houseNumber);
+  for (const houseNumber of houseNumbers) {
+    if (houseNumbers.length === 1 || !pointByHouseNumber.has(houseNumber)) {
+      pointByHouseNumber.set(houseNumber, address);
+    }
+  }
 }
 
 function createStreet(
@@ -102,12 +112,8 @@ export function buildStreets(sources: PlaceSources, localities: LocalityIndex): 
       localities.findLocality(address, address.city),
     );
     for (const [locality, localAddresses] of addressesByLocality) {
-      const { pointByHouseNumber } = ensureDraft(name, locality);
-      for (const address of localAddresses) {
-        parseHouseNumbers(address.houseNumber).forEach((number) =>
-          pointByHouseNumber.set(number, address),
-        );
-      }
+      const draft = ensureDraft(name, locality);
+      for (const address of localAddresses) addHouses(draft, address);
     }
   }
   return [...drafts]

@@ -42,6 +42,8 @@ function isGeneric({ category }: VenueFeature): boolean {
 
 /** Compares two features of the same name. */
 function isSameVenue(first: VenueFeature, second: VenueFeature): boolean {
+  // A clipped way is read as several lines.
+  if (first.id === second.id) return true;
   return (
     (first.category === second.category || isGeneric(first) || isGeneric(second)) &&
     (getDistanceM(first.center, second.center) <= DUPLICATE_DISTANCE_M ||

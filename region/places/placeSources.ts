@@ -26,7 +26,7 @@ export interface Boundary extends NamedFeature {
   bounds: Bounds;
 }
 
-interface AddressPoint extends Coordinates {
+export interface AddressPoint extends Coordinates {
   streetName: string;
   /** As tagged; can be a list such as "5067,5069". */
   houseNumber: string;

@@ -28,8 +28,9 @@ const responseSchema = z.object({
 export async function loadRouter(regionDirectory: string): Promise<Router> {
   // Valhalla starts without tiles, and would then report every route as unavailable.
   await access(path.join(regionDirectory, ROUTING_DIRECTORY_NAME));
-  // Imported here so that functions which never route do not load the native library.
-  const { Actor } = await import('@valhallajs/valhallajs');
+  // Required here so that functions which never route do not load the native library.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { Actor }: typeof import('@valhallajs/valhallajs') = require('@valhallajs/valhallajs');
   // The binding keeps one engine per worker thread, so concurrent calls need no queue.
   const actor = new Actor(createValhallaConfig(regionDirectory));
 
