@@ -1,0 +1,110 @@
+import type { Map as MapLibreMap } from 'maplibre-gl';
+
+import type { Coordinates } from '../domain/geo';
+import { renderGroup, renderPin } from './markerElements';
+import { groupMarkers, layOutLabels, type Point } from './markerLayout';
+import type { MapMarker, MapScene } from './protocol';
+
+const GLIDE_DURATION_MS = 1_500;
+
+/** A marker on its way from `origin` to its latest fix. */
+interface Glide {
+  marker: MapMarker;
+  origin: Coordinates;
+  endsAt: number;
+}
+
+function interpolatePosition({ marker, origin, endsAt }: Glide, now: number): Coordinates {
+  const remainingFraction = Math.max(0, endsAt - now) / GLIDE_DURATION_MS;
+  return {
+    lat: marker.lat + (origin.lat - marker.lat) * remainingFraction,
+    lon: marker.lon + (origin.lon - marker.lon) * remainingFraction,
+  };
+}
+
+function moveElement(element: HTMLElement, { x, y }: Point): void {
+  element.style.setProperty('--position', `translate(${x}px, ${y}px)`);
+}
+
+/** Draws the pin and the people as DOM elements above the map. */
+export class MarkerLayer {
+  private readonly pinElement = document.createElement('div');
+  private readonly elementByGroupKey = new Map<string, HTMLElement>();
+  private glides: Glide[] = [];
+  private scene?: MapScene;
+  private frameId = 0;
+
+  constructor(
+    private readonly map: MapLibreMap,
+    private readonly onPress: (markerIds: string[]) => void,
+  ) {
+    map.getCanvasContainer().append(this.pinElement);
+    map.on('move', () => this.renderFrame());
+  }
+
+  applyScene(scene: MapScene): void {
+    const now = performance.now();
+    this.scene = scene;
+    this.glides = scene.markers.map((marker) => {
+      const previous = this.glides.find((glide) => glide.marker.id === marker.id);
+      if (!previous || scene.isMotionReduced) return { marker, origin: marker, endsAt: now };
+      const hasMoved = previous.marker.lat !== marker.lat || previous.marker.lon !== marker.lon;
+      if (!hasMoved) return { ...previous, marker };
+      return {
+        marker,
+        origin: interpolatePosition(previous, now),
+        endsAt: now + GLIDE_DURATION_MS,
+      };
+    });
+    renderPin(this.pinElement, scene.pin);
+    this.renderFrame();
+  }
+
+  private projectPoint({ lon, lat }: Coordinates): Point {
+    const { x, y } = this.map.project([lon, lat]);
+    return { x, y };
+  }
+
+  private renderFrame(): void {
+    const now = performance.now();
+    const pinPoint = this.scene?.pin && this.projectPoint(this.scene.pin);
+    if (pinPoint) moveElement(this.pinElement, pinPoint);
+
+    const projectedMarkers = this.glides.map((glide) => ({
+      marker: glide.marker,
+      ...this.projectPoint(interpolatePosition(glide, now)),
+    }));
+    const groups = groupMarkers(projectedMarkers, pinPoint);
+    const labels = layOutLabels(groups, this.scene?.focusedMarkerId);
+
+    const unusedKeys = new Set(this.elementByGroupKey.keys());
+    for (const [index, group] of groups.entries()) {
+      if (group.markers.length === 0) continue;
+      const markerIds = group.markers.map(({ id }) => id).sort();
+      const element = this.elementByGroupKey.get(markerIds.join()) ?? this.addElement(markerIds);
+      unusedKeys.delete(markerIds.join());
+      renderGroup(element, group, labels[index]);
+      moveElement(element, group);
+    }
+    for (const key of unusedKeys) {
+      this.elementByGroupKey.get(key)?.remove();
+      this.elementByGroupKey.delete(key);
+    }
+
+    cancelAnimationFrame(this.frameId);
+    if (this.glides.some(({ endsAt }) => endsAt > now)) {
+      this.frameId = requestAnimationFrame(() => this.renderFrame());
+    }
+  }
+
+  private addElement(markerIds: string[]): HTMLElement {
+    const element = document.createElement('button');
+    element.addEventListener('click', (event) => {
+      event.stopPropagation();
+      this.onPress(markerIds);
+    });
+    this.map.getCanvasContainer().append(element);
+    this.elementByGroupKey.set(markerIds.join(), element);
+    return element;
+  }
+}

@@ -1,0 +1,36 @@
+import { addProtocol, Map as MapLibreMap } from 'maplibre-gl';
+import { PMTiles, Protocol, type Source } from 'pmtiles';
+
+import type { MapCamera, MapScene } from './protocol';
+import { createStyle } from './style';
+
+const REGION_ZOOM = 12;
+const MAX_ZOOM = 18.5;
+
+/** A north-up map that fills the page and reads its tiles from `tileSource`. */
+export function createMap(
+  tileSource: Source,
+  { colors, region }: Pick<MapScene, 'colors' | 'region'>,
+  camera: MapCamera = { ...region.center, zoom: REGION_ZOOM },
+): MapLibreMap {
+  const protocol = new Protocol();
+  protocol.add(new PMTiles(tileSource));
+  addProtocol('pmtiles', protocol.tile);
+
+  const map = new MapLibreMap({
+    container: 'map',
+    style: createStyle(colors, region),
+    center: [camera.lon, camera.lat],
+    zoom: camera.zoom,
+    maxZoom: MAX_ZOOM,
+    // The app draws the credit, where its own controls do not cover it.
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+    fadeDuration: 0,
+    validateStyle: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map;
+}
