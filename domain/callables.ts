@@ -75,7 +75,10 @@ export const callableSchemas = {
     input: meetingIdSchema.extend({ shareId: idSchema.nullable(), changedAt: epochMsSchema }),
     output: noOutputSchema,
   },
-  setTravelMode: { input: meetingIdSchema.extend({ mode: travelModeSchema }), output: noOutputSchema },
+  setTravelMode: {
+    input: meetingIdSchema.extend({ mode: travelModeSchema }),
+    output: noOutputSchema,
+  },
   computeEta: {
     input: meetingIdSchema,
     // A phone in the background has no listener; this is how it learns of edits.

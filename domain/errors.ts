@@ -40,6 +40,8 @@ export const refusalReasonSchema = z.enum([
   'invite-removed',
   'invite-answered',
   'not-sharing',
+  'location-not-permitted',
+  'position-unavailable',
   'route-unavailable',
   'sms-failed',
   'rate-limited',

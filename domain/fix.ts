@@ -40,6 +40,11 @@ export function isWithinArrivalRadius(point: Coordinates, destination: Coordinat
   return getDistanceM(point, destination) <= ARRIVAL_RADIUS_M;
 }
 
+/** Whether someone who arrived has left, by more than the error that a fix may have. */
+export function hasMovedAway(point: Coordinates, destination: Coordinates): boolean {
+  return getDistanceM(point, destination) > ARRIVAL_RADIUS_M + MAX_FIX_ACCURACY_M;
+}
+
 function hasReachedThreshold(
   previous: Position | undefined,
   current: Position,

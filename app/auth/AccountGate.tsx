@@ -1,0 +1,35 @@
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+
+import { useLiveQuery } from '../backend/hooks';
+import { PendingState } from '../components/PendingState';
+import { useServices } from '../ServicesContext';
+import { SignInLayout } from './components/SignInLayout';
+import { NameEntryScreen } from './NameEntryScreen';
+import { UserContext } from './UserContext';
+
+/** Renders its children once the user's profile is loaded and has a name. */
+export function AccountGate({
+  userId,
+  children,
+}: PropsWithChildren<{ userId: string }>): ReactNode {
+  const { session } = useServices();
+  const { documents, isLive, error, retryQuery } = useLiveQuery('user', userId);
+  const user = documents?.[0];
+  const namedUser = useMemo(
+    () => (user?.displayName ? { ...user, displayName: user.displayName } : undefined),
+    [user],
+  );
+
+  const isAccountDeleted = isLive && !user;
+  useEffect(() => {
+    if (isAccountDeleted) void session.dropCredentials();
+  }, [isAccountDeleted, session]);
+
+  if (namedUser) return <UserContext value={namedUser}>{children}</UserContext>;
+  if (user) return <NameEntryScreen avatarColor={user.avatarColor} />;
+  return (
+    <SignInLayout>
+      <PendingState subject="your profile" error={error} onRetry={retryQuery} />
+    </SignInLayout>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { Divider } from '../components/Card';
+import { ListRow } from '../components/ListRow';
+import { FormScreen, LIST_PROPS, PinnedSection } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
+import { EmptyState } from '../components/states';
+import type { ScreenProps } from '../navigation/routes';
+import { searchCountries } from './countries';
+
+export function CountryPickerScreen({ navigation }: ScreenProps<'CountryPicker'>): ReactNode {
+  const [query, setQuery] = useState('');
+  return (
+    <FormScreen title="Country">
+      <PinnedSection>
+        <SearchField label="Search countries" value={query} onChangeText={setQuery} />
+      </PinnedSection>
+      <FlatList
+        {...LIST_PROPS}
+        data={searchCountries(query)}
+        keyExtractor={({ code }) => code}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item: { code, name, flag, callingCode } }) => (
+          <ListRow
+            title={name}
+            leading={<AppText variant="title">{flag}</AppText>}
+            trailing={<AppText color="secondaryText">{callingCode}</AppText>}
+            onPress={() => navigation.popTo('PhoneEntry', { country: code })}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState icon="earth" title="No country found" message="Try its name or its code." />
+        }
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+
+import type { Profile, User } from '../../domain/user';
+import { useRequiredContext } from '../ServicesContext';
+
+export const UserContext = createContext<(User & Profile) | undefined>(undefined);
+
+export function useCurrentUser(): User & Profile {
+  return useRequiredContext(UserContext);
+}

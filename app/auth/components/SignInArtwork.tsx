@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import { AVATAR_COLORS } from '../../../domain/user';
+import { useTheme } from '../../theme/ThemeContext';
+
+const GRID_ROTATION = -14;
+const BLOCK_SIZE = 44;
+const STREET_OFFSETS = Array.from({ length: 25 }, (_, index) => (index - 12) * BLOCK_SIZE);
+const STREETS_PATH = STREET_OFFSETS.map((offset) => `M${offset} -600V600M-600 ${offset}H600`).join(
+  '',
+);
+const PIN_PATH = 'M0 0C-10 -14 -28 -28 -28 -48A28 28 0 1 1 28 -48C28 -28 10 -14 0 0Z';
+const SHOULDERS_PATH = 'M-11 13A11 10 0 0 1 11 13A20 20 0 0 1 -11 13Z';
+
+const TRAVELERS = [
+  { x: -132, y: -88, route: 'M-132 -88H-88V0H0', color: AVATAR_COLORS.Pink },
+  { x: 132, y: -132, route: 'M132 -132V-44H88V0H0', color: AVATAR_COLORS.Purple },
+  { x: -88, y: 132, route: 'M-88 132V88H0V0', color: AVATAR_COLORS.Teal },
+  { x: 110, y: 88, route: 'M110 88H44V0H0', color: AVATAR_COLORS.Orange },
+];
+
+/** Four friends following the streets to one pin. */
+export function SignInArtwork(): ReactNode {
+  const { colors } = useTheme();
+  const white = colors.onFill;
+  return (
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="-200 -280 400 500"
+      preserveAspectRatio="xMidYMid slice"
+    >
+      <Circle r={150} fill={white} opacity={0.05} />
+      <Circle r={84} fill={white} opacity={0.08} />
+      <G transform={`rotate(${GRID_ROTATION})`}>
+        <Path d={STREETS_PATH} stroke={white} strokeWidth={4} opacity={0.1} />
+        {TRAVELERS.map(({ x, y, route, color }) => (
+          <G key={color}>
+            <Path d={route} fill="none" stroke={white} strokeWidth={4} strokeLinejoin="round" />
+            <G transform={`translate(${x} ${y}) rotate(${-GRID_ROTATION})`}>
+              <Circle r={23} fill={color} stroke={white} strokeWidth={4} />
+              <Circle cy={-6} r={6.5} fill={white} />
+              <Path d={SHOULDERS_PATH} fill={white} />
+            </G>
+          </G>
+        ))}
+      </G>
+      <Circle r={9} fill={white} />
+      <Path d={PIN_PATH} fill={colors.pin} stroke={white} strokeWidth={4} strokeLinejoin="round" />
+      <Circle cy={-48} r={16} fill={white} />
+      <Path
+        d="M0 -58V-48L7 -44"
+        fill="none"
+        stroke={colors.action}
+        strokeWidth={3.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  collection,
+  doc,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  where,
+  type DocumentSnapshot,
+  type Query,
+} from 'firebase/firestore';
+
+import type { Unsubscribe } from '../device/device';
+import {
+  DOCUMENT_SCHEMAS,
+  type DocumentByQuery,
+  type QueryName,
+  type QueryObserver,
+} from './backend';
+import type { FirebaseClients } from './firebaseClients';
+import { toRefusalError } from './toRefusalError';
+
+const MAX_LISTED_MEETING_COUNT = 200;
+
+// Offline, the SDK reports its empty in-memory cache as a result. Those snapshots are skipped,
+// and a metadata change signals that the server has confirmed one.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+function createQuery(
+  { firestore, auth }: FirebaseClients,
+  name: QueryName,
+  scopeId: string,
+): Query {
+  switch (name) {
+    case 'meetings':
+      return query(
+        collection(firestore, 'meetings'),
+        where('joinedUserIds', 'array-contains', scopeId),
+        orderBy('expiresAt', 'desc'),
+        limit(MAX_LISTED_MEETING_COUNT),
+      );
+    case 'groups':
+      return query(collection(firestore, 'groups'), where('ownerId', '==', scopeId));
+    case 'invites':
+      return query(
+        collection(firestore, 'invites'),
+        where('meetingId', '==', scopeId),
+        where('inviterId', '==', auth.currentUser?.uid ?? null),
+      );
+    default:
+      return collection(firestore, 'meetings', scopeId, name);
+  }
+}
+
+export function subscribeToQuery<Name extends QueryName>(
+  clients: FirebaseClients,
+  name: Name,
+  scopeId: string,
+  observer: QueryObserver<DocumentByQuery[Name]>,
+): Unsubscribe {
+  function parseSnapshot(snapshot: DocumentSnapshot): DocumentByQuery[Name] {
+    return DOCUMENT_SCHEMAS[name].parse({ ...snapshot.data(), id: snapshot.id });
+  }
+
+  function handleError(error: unknown): void {
+    observer.onError(toRefusalError(error));
+  }
+
+  if (name === 'user') {
+    return onSnapshot(doc(clients.firestore, 'users', scopeId), LISTEN_OPTIONS, {
+      next(snapshot) {
+        if (snapshot.metadata.fromCache) return;
+        observer.onDocuments(snapshot.exists() ? [parseSnapshot(snapshot)] : []);
+      },
+      error: handleError,
+    });
+  }
+
+  const documentById = new Map<string, DocumentByQuery[Name]>();
+  return onSnapshot(createQuery(clients, name, scopeId), LISTEN_OPTIONS, {
+    next(snapshot) {
+      for (const change of snapshot.docChanges()) {
+        if (change.type === 'removed') documentById.delete(change.doc.id);
+        else documentById.set(change.doc.id, parseSnapshot(change.doc));
+      }
+      if (!snapshot.metadata.fromCache) observer.onDocuments([...documentById.values()]);
+    },
+    error: handleError,
+  });
+}

@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useOverlays } from './overlays/OverlayContext';
+
+/** Asks before the screen closes with unsaved input. Call the result once the input is saved. */
+export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+  const navigation = useNavigation();
+  const { showConfirmation } = useOverlays();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
+    if (isSaved.current) return navigation.dispatch(action);
+    showConfirmation({
+      icon: 'create',
+      title: 'Discard changes?',
+      message: 'What you entered here will be lost.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+      onConfirm: () => navigation.dispatch(action),
+    });
+  });
+
+  return () => {
+    isSaved.current = true;
+  };
+}

@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+
+import type { Invitation } from '../../../domain/invite';
+import { useCallable } from '../../backend/hooks';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { getErrorText, getReasonText } from '../../errors/getErrorText';
+import { useMeeting } from '../../meetings/hooks/useMeetings';
+import { useStackNavigation } from '../../navigation/routes';
+import { useServices } from '../../ServicesContext';
+
+const NOTE_BY_STATUS: Partial<Record<Invitation['status'], string>> = {
+  joined: getReasonText('already-joined'),
+  declined: 'You declined. You can still join until it ends.',
+  left: 'You left. You can join again until it ends.',
+};
+
+interface InvitationActionsProps {
+  invitation: Invitation;
+  onOutdated: () => void;
+}
+
+export function InvitationActions({ invitation, onOutdated }: InvitationActionsProps): ReactNode {
+  const { meetingId, status } = invitation;
+  const { backend, shareStore } = useServices();
+  const navigation = useStackNavigation();
+  const isListed = useMeeting(meetingId).meeting !== undefined;
+  const declining = useCallable('declineInvite');
+  const joining = useMutation({
+    async mutationFn() {
+      await backend.callFunction('joinMeeting', { meetingId });
+      await shareStore.setRequested(meetingId, true);
+    },
+    onError: onOutdated,
+  });
+
+  // The map needs the meeting, which the listener may deliver after the call has returned.
+  useEffect(() => {
+    if (joining.isSuccess && isListed) navigation.popTo('MeetingMap', { meetingId });
+  }, [joining.isSuccess, isListed, meetingId, navigation]);
+
+  return (
+    <>
+      {NOTE_BY_STATUS[status] && (
+        <AppText variant="secondaryStrong" isCentered>
+          {NOTE_BY_STATUS[status]}
+        </AppText>
+      )}
+      <ErrorText text={getErrorText(joining.error ?? declining.error)} />
+      {status === 'joined' ? (
+        <Button
+          label="Open the map"
+          onPress={() => navigation.popTo('MeetingMap', { meetingId })}
+        />
+      ) : (
+        <Button
+          label="Join"
+          isBusy={joining.isPending || joining.isSuccess}
+          onPress={joining.mutate}
+        />
+      )}
+      {status === 'invited' && (
+        <Button
+          label="Decline"
+          variant="plain"
+          isCompact
+          isBusy={declining.isPending}
+          onPress={() => declining.mutate({ meetingId }, { onSettled: onOutdated })}
+        />
+      )}
+    </>
+  );
+}

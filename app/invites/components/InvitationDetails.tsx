@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Invitation, InvitationPerson } from '../../../domain/invite';
+import { getMeetingName } from '../../../domain/meeting';
+import { formatMeetingStart, getSenderName } from '../../../domain/smsText';
+import { useCurrentUser } from '../../auth/UserContext';
+import { AppText } from '../../components/AppText';
+import { Avatar, getAvatarProps } from '../../components/Avatar';
+import { Row } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
+import { useFormatter } from '../../locale/FormatterContext';
+import { getShortName, joinDetails, STATUS_WORDS } from '../../locale/phrases';
+import { SharingWindowNote } from '../../meetings/components/SharingWindowNote';
+import { useStatusTime } from '../../meetings/hooks/useMeetings';
+import { PlaceRow } from '../../places/components/PlaceRow';
+
+function PersonTile({ person }: { person: InvitationPerson }): ReactNode {
+  const user = useCurrentUser();
+  return (
+    <View accessible style={styles.person}>
+      <Avatar {...getAvatarProps(person.isSelf ? user : person)} size={44} />
+      <AppText variant="secondaryStrong" numberOfLines={1}>
+        {person.isSelf ? 'You' : getShortName(person)}
+      </AppText>
+      <AppText variant="caption">{STATUS_WORDS[person.state]}</AppText>
+    </View>
+  );
+}
+
+export function InvitationDetails({ invitation }: { invitation: Invitation }): ReactNode {
+  const { place, startAt, endAt, participants } = invitation;
+  const { formatDayAndTime, formatMoment, timeZone } = useFormatter();
+  const now = useStatusTime();
+  const organizer = participants.find(({ isOrganizer }) => isOrganizer);
+  const startAtMeeting = formatMeetingStart(invitation);
+  const isOtherTimeZone = startAtMeeting !== formatMeetingStart({ ...invitation, timeZone });
+
+  return (
+    <>
+      <Row gap={10}>
+        <Avatar {...getAvatarProps(organizer ?? {})} size={32} />
+        <AppText color="secondaryText">
+          <AppText variant="bodyStrong">{getSenderName(organizer?.displayName)}</AppText> invited
+          you
+        </AppText>
+      </Row>
+      <AppText role="heading" variant="display">
+        {getMeetingName(invitation)}
+      </AppText>
+      <View>
+        <PlaceRow place={place} />
+        <ListRow
+          icon="time"
+          title={formatDayAndTime(startAt, now)}
+          detail={joinDetails(
+            endAt !== undefined && `Until ${formatMoment(endAt, now)}`,
+            isOtherTimeZone && `Starts ${startAtMeeting} local time`,
+          )}
+        />
+      </View>
+      <Row gap={0} isWrapping>
+        {participants.map((person) => (
+          <PersonTile key={person.id} person={person} />
+        ))}
+      </Row>
+      <SharingWindowNote schedule={invitation} now={now} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { width: '20%', minWidth: 64, alignItems: 'center', gap: 2, paddingBottom: 8 },
+});

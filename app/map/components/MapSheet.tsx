@@ -1,0 +1,96 @@
+import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Touchable } from '../../components/Touchable';
+import { MAP_BUTTON_SIZE, SHEET_RADIUS } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/ThemeContext';
+
+const COLLAPSED_HEIGHT = 88;
+const HALF_HEIGHT_RATIO = 0.5;
+const SNAP_POINT_COUNT = 3;
+const HALF_INDEX = 1;
+
+interface MapSheetProps extends PropsWithChildren {
+  snapPoints: number[];
+  index: number;
+  onChange: (index: number) => void;
+}
+
+interface MapSheetState {
+  sheetProps: MapSheetProps;
+  /** The height that the camera keeps clear. The expanded sheet hides the map, which then rests. */
+  coveredHeight: number;
+  revealMap: () => void;
+}
+
+export function useMapSheet(): MapSheetState {
+  const { height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(HALF_INDEX);
+  const collapsedHeight = COLLAPSED_HEIGHT + insets.bottom;
+  const halfHeight = Math.round(height * HALF_HEIGHT_RATIO);
+  const expandedHeight = height - insets.top - MAP_BUTTON_SIZE - 20;
+  return {
+    sheetProps: {
+      snapPoints: [collapsedHeight, halfHeight, expandedHeight],
+      index,
+      onChange: setIndex,
+    },
+    coveredHeight: index < HALF_INDEX ? collapsedHeight : halfHeight,
+    revealMap: () => setIndex((currentIndex) => Math.min(currentIndex, HALF_INDEX)),
+  };
+}
+
+/** Tapping steps through the snap points, for people who cannot drag. */
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+  return (
+    <Touchable
+      label="Resize list"
+      onPress={() => snapToIndex((Math.round(animatedIndex.get()) + 1) % SNAP_POINT_COUNT)}
+      style={styles.handle}
+    >
+      <View style={styles.handleBar} />
+    </Touchable>
+  );
+}
+
+function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+export function MapSheet({ children, ...sheetProps }: MapSheetProps): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + 12;
+  return (
+    <BottomSheet
+      {...sheetProps}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      handleComponent={SheetHandle}
+      backgroundComponent={SheetBackground}
+      // By default the whole sheet is one adjustable element, which hides its rows from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: {
+    borderTopLeftRadius: SHEET_RADIUS,
+    borderTopRightRadius: SHEET_RADIUS,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -3px 14px ${colors.shadow}`,
+  },
+  // The touch target reaches above the sheet, so that the handle itself stays slim.
+  handle: { alignSelf: 'center', justifyContent: 'flex-end', marginTop: -24, padding: 7 },
+  handleBar: { width: 38, height: 5, borderRadius: 3, backgroundColor: colors.border },
+}));

@@ -1,0 +1,83 @@
+import { useQueries } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { SectionList, View } from 'react-native';
+
+import { hasRefusalReason } from '../../domain/errors';
+import { useCurrentUser } from '../auth/UserContext';
+import { Banner } from '../components/Banner';
+import { SectionTitle } from '../components/Card';
+import { PendingState } from '../components/PendingState';
+import { FloatingButtonSpacer, SCROLL_PROPS, TabScreen } from '../components/Screen';
+import { EmptyState } from '../components/states';
+import { useInvitationQueryOptions } from '../invites/useInvitationQueryOptions';
+import { useStackNavigation } from '../navigation/routes';
+import { SharingBar } from '../sharing/components/SharingBar';
+import { InvitationCard, MeetingCard } from './components/meetingCards';
+import { getHomeSections, isInvitation } from './homeSections';
+import { useMeetings, useStatusTime } from './hooks/useMeetings';
+
+export function HomeScreen(): ReactNode {
+  const navigation = useStackNavigation();
+  const now = useStatusTime();
+  const { documents: meetings, error, retryQuery } = useMeetings();
+  const getQueryOptions = useInvitationQueryOptions();
+  const invitationQueries = useQueries({
+    queries: useCurrentUser().invitedMeetingIds.map((meetingId) => getQueryOptions({ meetingId })),
+  });
+
+  const invitations = invitationQueries.flatMap((query) => query.data ?? []);
+  const failedQueries = invitationQueries.filter(
+    (query) => !query.data && hasRefusalReason(query.error, 'unreachable', 'server-error'),
+  );
+  const isLoaded = meetings !== undefined && !invitationQueries.some((query) => query.isLoading);
+  const sections = getHomeSections(meetings ?? [], invitations, now);
+  const createAction = { label: 'Create', onPress: () => navigation.navigate('MeetingForm', {}) };
+
+  return (
+    <TabScreen title="Meetings" floatingAction={sections.length > 0 ? createAction : undefined}>
+      <SectionList
+        {...SCROLL_PROPS}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        keyExtractor={(item) => (isInvitation(item) ? item.meetingId : item.id)}
+        renderSectionHeader={({ section }) => <SectionTitle>{section.title}</SectionTitle>}
+        renderItem={({ item }) =>
+          isInvitation(item) ? (
+            <InvitationCard invitation={item} now={now} />
+          ) : (
+            <MeetingCard meeting={item} now={now} />
+          )
+        }
+        ListHeaderComponent={
+          <View style={{ gap: SCROLL_PROPS.contentContainerStyle.gap }}>
+            <SharingBar />
+            {failedQueries.length > 0 && (
+              <Banner
+                icon="mail"
+                tone="warning"
+                message="An invitation couldn’t be loaded."
+                action={{
+                  label: 'Try again',
+                  onPress: () => failedQueries.forEach((query) => void query.refetch()),
+                }}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          isLoaded ? (
+            <EmptyState
+              icon="map"
+              title="No meetings yet"
+              message="Pick a place, invite your people and see when everyone will get there."
+              action={createAction}
+            />
+          ) : (
+            <PendingState subject="your meetings" error={error} onRetry={retryQuery} />
+          )
+        }
+        ListFooterComponent={FloatingButtonSpacer}
+      />
+    </TabScreen>
+  );
+}

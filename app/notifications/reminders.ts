@@ -1,0 +1,29 @@
+import { getLeaveByTime } from '../../domain/arrival';
+import { getMeetingStatus, isMeetingOpen, type Meeting } from '../../domain/meeting';
+import { createActivationNotification, createNotification } from '../../domain/notification';
+import { getSharingWindow } from '../../domain/schedule';
+import { MINUTE_MS } from '../../domain/time';
+import type { Reminder } from '../device/device';
+import type { TravelEstimate } from '../storage/preferences';
+
+/** The scheduler runs once a minute; by then the meeting is active and a tap can start sharing. */
+const SCHEDULER_DELAY_MS = MINUTE_MS;
+
+/** The local notifications that one meeting needs. Times are in server time. */
+export function getReminders(
+  meeting: Meeting,
+  estimate: TravelEstimate | undefined,
+  now: number,
+): Reminder[] {
+  const reminders: Reminder[] = [];
+  if (getMeetingStatus(meeting, now) === 'scheduled') {
+    const triggerAt = getSharingWindow(meeting, now).activatesAt + SCHEDULER_DELAY_MS;
+    reminders.push({ ...createActivationNotification(meeting), triggerAt });
+  }
+  if (isMeetingOpen(meeting, now) && estimate?.placeId === meeting.place.providerId) {
+    const triggerAt = getLeaveByTime(meeting.startAt, estimate.etaSeconds, now);
+    const body = `Time to leave for ${meeting.place.name}.`;
+    if (triggerAt) reminders.push({ ...createNotification('leave', meeting, body), triggerAt });
+  }
+  return reminders;
+}

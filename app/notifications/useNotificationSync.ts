@@ -1,0 +1,55 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useCurrentUser } from '../auth/UserContext';
+import { useIsForeground, useIsOnline } from '../backend/hooks';
+import { useRetainedMeetings } from '../meetings/hooks/useMeetings';
+import { useServices } from '../ServicesContext';
+import { getReminders } from './reminders';
+import { useNotificationPermission } from './useNotificationPermission';
+
+/** Registers on each return to the foreground, so pushes go to the phone that was used last. */
+function usePushRegistration(isPermitted: boolean): void {
+  const { backend, device, session } = useServices();
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  useQuery({
+    queryKey: ['pushRegistration'],
+    enabled: isPermitted && isOnline && isForeground,
+    async queryFn() {
+      const pushToken = (await device.notifications.getPushToken()) ?? null;
+      if (pushToken && pushToken !== user.pushToken && !session.state.isSignOutPending) {
+        await backend.callFunction('setPushToken', { pushToken });
+      }
+      return pushToken;
+    },
+  });
+}
+
+function useReminders(isPermitted: boolean): void {
+  const { accountPreferences, clock, device } = useServices();
+  const meetings = useRetainedMeetings();
+  const estimates = useStore(accountPreferences.store, (state) => state.travelEstimateByMeetingId);
+  // The scope runs replacements in order, so an earlier one cannot overwrite a later one.
+  const { mutate: replaceReminders } = useMutation({
+    scope: { id: 'reminders' },
+    mutationFn: device.notifications.replaceReminders,
+  });
+
+  useEffect(() => {
+    if (!meetings || !isPermitted) return;
+    replaceReminders(
+      meetings
+        .flatMap((meeting) => getReminders(meeting, estimates[meeting.id], clock.getNow()))
+        .map((reminder) => ({ ...reminder, triggerAt: clock.toDeviceTime(reminder.triggerAt) })),
+    );
+  }, [meetings, estimates, isPermitted, clock, replaceReminders]);
+}
+
+export function useNotificationSync(): void {
+  const isPermitted = useNotificationPermission().permission === 'granted';
+  usePushRegistration(isPermitted);
+  useReminders(isPermitted);
+}

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { getMeetingName } from '../../domain/meeting';
+import { Button } from '../components/Button';
+import { ListCard } from '../components/Card';
+import { ListRow } from '../components/ListRow';
+import { FormScreen, ScrollBody } from '../components/Screen';
+import { EmptyState } from '../components/states';
+import { useFormatter } from '../locale/FormatterContext';
+import { useMeeting, useStatusTime } from '../meetings/hooks/useMeetings';
+import type { ScreenProps } from '../navigation/routes';
+import { useServices } from '../ServicesContext';
+
+export function BackgroundSharingScreen(props: ScreenProps<'BackgroundSharing'>): ReactNode {
+  const { navigation, route } = props;
+  const { meeting } = useMeeting(route.params.meetingId);
+  const { formatMoment } = useFormatter();
+  const now = useStatusTime();
+  const request = useMutation({
+    mutationFn: useServices().device.location.requestBackgroundPermission,
+  });
+
+  return (
+    <FormScreen
+      title="You’re sharing"
+      footer={
+        <>
+          <Button
+            label="Continue"
+            isBusy={request.isPending}
+            onPress={() => request.mutate(undefined, { onSettled: () => navigation.goBack() })}
+          />
+          <Button label="Not now" variant="plain" isCompact onPress={navigation.goBack} />
+        </>
+      }
+    >
+      <ScrollBody>
+        <EmptyState
+          icon="phone-portrait"
+          title="Put your phone away"
+          message="Next, allow location all the time. Nearly uses it to keep your arrival time current, even when the app is closed."
+        />
+        {meeting && (
+          <ListCard>
+            <ListRow icon="navigate" title="What" detail="Your latest position and arrival time" />
+            <ListRow
+              icon="people"
+              title="With whom"
+              detail={`Only people who joined ${getMeetingName(meeting)}`}
+            />
+            <ListRow
+              icon="time"
+              title="Until when"
+              detail={`${formatMoment(meeting.expiresAt, now)} at the latest, or until you pause`}
+            />
+          </ListCard>
+        )}
+      </ScrollBody>
+    </FormScreen>
+  );
+}

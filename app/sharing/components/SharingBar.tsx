@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { getMeetingName, isMeetingActive, type Meeting } from '../../../domain/meeting';
+import { Banner, OfflineBanner } from '../../components/Banner';
+import { useMeetings, useStatusTime } from '../../meetings/hooks/useMeetings';
+import { useServices } from '../../ServicesContext';
+import { useOwnSharing } from '../hooks/useOwnSharing';
+import { SharingProblemBanner } from './SharingProblemBanner';
+
+function MeetingSharingBanner({ meeting }: { meeting: Meeting }): ReactNode {
+  const isTracking = useStore(useServices().tracker.store, (state) => state.isTracking);
+  const { state, pauseSharing } = useOwnSharing(meeting);
+  const name = getMeetingName(meeting);
+  const action = { label: 'Pause', onPress: pauseSharing };
+
+  if (state === 'on') {
+    const message = isTracking ? `Sharing with ${name}` : `Waiting to share with ${name}`;
+    return <Banner icon="radio-outline" message={message} action={action} />;
+  }
+  if (state === 'other-device') {
+    const message = `Another phone is sharing with ${name}`;
+    return <Banner icon="phone-portrait-outline" message={message} action={action} />;
+  }
+  if (state === 'pausing') {
+    const message = `Paused on this phone. Waiting to tell ${name}.`;
+    return <Banner icon="pause-circle" tone="neutral" message={message} />;
+  }
+  return null;
+}
+
+/** Tops each tab screen with every meeting that receives the user's location. */
+export function SharingBar(): ReactNode {
+  const { shareStore } = useServices();
+  const { documents: meetings = [] } = useMeetings();
+  const now = useStatusTime();
+  const hasLiveShare = useStore(shareStore.store, () => shareStore.findLiveShare() !== undefined);
+  return (
+    <>
+      <OfflineBanner />
+      {meetings
+        .filter((meeting) => isMeetingActive(meeting, now))
+        .map((meeting) => (
+          <MeetingSharingBanner key={meeting.id} meeting={meeting} />
+        ))}
+      {hasLiveShare && <SharingProblemBanner isSharingOn />}
+    </>
+  );
+}

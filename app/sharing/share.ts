@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { positionSchema, shouldPublishFix, type Position } from '../../domain/fix';
+import { coordinatesSchema, pickCoordinates } from '../../domain/geo';
+import { isMeetingActive, meetingSchema, type Meeting } from '../../domain/meeting';
+
+/** What the user has asked for in one meeting, and how far this phone has got with it. */
+export const shareSchema = meetingSchema
+  .pick({ status: true, activatedAt: true, expiresAt: true })
+  .extend({
+    meetingId: z.string(),
+    destination: coordinatesSchema,
+    intent: z.enum(['share', 'pause', 'leave']),
+    /** Whether the server has confirmed `intent`. */
+    isSynced: z.boolean(),
+    /** The id that this phone generated when sharing was last turned on. */
+    shareId: z.string(),
+    /** In server time; orders intents that reach the server out of order. */
+    changedAt: z.number(),
+    /** In device time, like the positions below. */
+    startedAt: z.number(),
+    publishedPosition: positionSchema.optional(),
+    routedPosition: positionSchema.optional(),
+  });
+export type Share = z.infer<typeof shareSchema>;
+
+export function getMeetingFields(
+  meeting: Meeting,
+): Pick<Share, 'meetingId' | 'status' | 'activatedAt' | 'expiresAt' | 'destination'> {
+  const { id, status, activatedAt, expiresAt, place } = meeting;
+  return { meetingId: id, status, activatedAt, expiresAt, destination: pickCoordinates(place) };
+}
+
+export function isShareLive(share: Share, now: number): boolean {
+  return share.intent === 'share' && isMeetingActive(share, now);
+}
+
+/** A position recorded before sharing started or the meeting became active is never due. */
+export function isPositionDue(share: Share, position: Position, clockOffsetMs: number): boolean {
+  return (
+    share.intent === 'share' &&
+    share.activatedAt !== undefined &&
+    position.recordedAt >= Math.max(share.startedAt, share.activatedAt - clockOffsetMs) &&
+    shouldPublishFix(share.publishedPosition, position)
+  );
+}
+
+export type SharingState = 'on' | 'off' | 'pausing' | 'leaving' | 'other-device';
+
+/** Combines this phone's intent with the server's record, which may lag behind it. */
+export function getSharingState(
+  share: Share | undefined,
+  meeting: Meeting,
+  userId: string,
+): SharingState {
+  if (share?.intent === 'share') return 'on';
+  if (share && !share.isSynced) return share.intent === 'pause' ? 'pausing' : 'leaving';
+  const serverShareId = meeting.shareIdByUserId[userId];
+  return serverShareId && serverShareId !== share?.shareId ? 'other-device' : 'off';
+}
