@@ -1,0 +1,34 @@
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+
+import { SECOND_MS } from '../../domain/time';
+import { advanceMeetings } from '../../functions/src/schedule/advanceMeetings';
+import { sweepExpiredData } from '../../functions/src/schedule/sweepExpiredData';
+import { DEV_PORTS } from '../emulatorSettings';
+import { createDevContext } from '../functions/devContext';
+import { connectAdminApp } from './adminApp';
+import { REPOSITORY_ROOT } from './emulatorProject';
+import { startEmulators } from './emulators';
+
+const SCHEDULE_INTERVAL_MS = 5 * SECOND_MS;
+const REGION_DIRECTORY = path.join(REPOSITORY_ROOT, 'region/dist');
+
+/** The emulator does not fire scheduled functions. */
+async function runSchedules(): Promise<void> {
+  const context = createDevContext(REGION_DIRECTORY);
+  for (;;) {
+    await setTimeout(SCHEDULE_INTERVAL_MS);
+    await advanceMeetings(context, Date.now()).catch(console.error);
+    await sweepExpiredData(context, Date.now()).catch(console.error);
+  }
+}
+
+export async function startDevBackend(host: string): Promise<void> {
+  console.log('Starting the Firebase emulators…');
+  const { logPath } = await startEmulators({ host, ports: DEV_PORTS }, REGION_DIRECTORY);
+  connectAdminApp(DEV_PORTS);
+  void runSchedules();
+  const { auth, firestore, functions } = DEV_PORTS;
+  console.log(`All emulators ready: Auth ${auth}, Firestore ${firestore}, Functions ${functions}.`);
+  console.log(`Their log is ${path.relative(REPOSITORY_ROOT, logPath)}.`);
+}
