@@ -1,11 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { describeRegion } from './describeRegion';
 import { MAX_LABEL_LENGTH } from '../domain/limits';
 import type { Region } from '../domain/region';
 import { truncateText } from '../domain/text';
-import { PLACES_FILE_NAME } from '../functions/src/places/placeData';
-import { describeRegion } from './describeRegion';
 import { readElementBlocks, validateExtract } from './osm/extractFile';
 import { readFeatures } from './osm/readFeatures';
 import { buildPlaceData } from './places/buildPlaceData';
@@ -14,6 +13,7 @@ import { MAP_FILE_NAME, REGION_FILE_NAME, replaceRegionDirectory } from './regio
 import { buildRoutingTiles } from './routing/buildRoutingTiles';
 import { CountryCounter } from './routing/country';
 import { MapBuilder } from './tiles/mapBuilder';
+import { PLACES_FILE_NAME } from '../functions/src/places/placeData';
 
 interface BuildOptions {
   extractPath: string;

@@ -11,11 +11,11 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { loadRouter } from '../functions/src/routing/router';
 import { encodeExtract } from './osm/encodeExtract';
 import { MAX_EXTRACT_BYTES } from './osm/extractFile';
 import { isRegionComplete, REGION_FILE_NAME } from './regionDirectory';
 import { createCornerNodes, createNode, createWay } from './testElements';
+import { loadRouter } from '../functions/src/routing/router';
 
 /** Two Dutch streets, connected only by a cycleway. */
 const ELEMENTS = [

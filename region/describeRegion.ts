@@ -1,7 +1,7 @@
-import type { Coordinates } from '../domain/geo';
-import { isInsideBounds, type Region } from '../domain/region';
 import { findMinimum } from './findMinimum';
 import { getBoundsCenter, type Bounds } from './geometry';
+import type { Coordinates } from '../domain/geo';
+import { isInsideBounds, type Region } from '../domain/region';
 import type { PlaceSources, Settlement } from './places/placeSources';
 
 /** The fraction of roads, on each side, that may lie outside bounds derived from the data. */

@@ -1,4 +1,5 @@
 import { deflateSync } from 'node:zlib';
+
 import { PbfWriter } from 'pbf';
 
 import { UNITS_PER_DEGREE, type OsmNode, type OsmRelation, type OsmWay } from './osmTypes';

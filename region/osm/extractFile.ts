@@ -1,12 +1,13 @@
 import { createReadStream, statSync } from 'node:fs';
 import { text } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
+
 import { OSMTransform, type OSMOptions } from 'osm-pbf-parser-node';
 
 import type { OsmElement } from './osmTypes';
 
 const BYTES_PER_MB = 1_000_000;
-export const MAX_EXTRACT_BYTES = 50 * BYTES_PER_MB;
+export const MAX_EXTRACT_BYTES = 80 * BYTES_PER_MB;
 
 /** The type of the first block, which appears within the first bytes of every PBF file. */
 const PBF_SIGNATURE = 'OSMHeader';
@@ -42,6 +43,8 @@ export async function validateExtract(extractPath: string): Promise<void> {
   if (!leadingText.includes(PBF_SIGNATURE)) {
     throw new Error(`${subject} is not an OpenStreetMap PBF file`);
   }
+  // Valhalla infers the format from the extension.
+  if (!extractPath.endsWith('.pbf')) throw new Error(`${subject} must have the extension .pbf`);
 
   let dataByteCount = 0;
   for await (const block of readBlocks<Buffer>(extractPath, { writeRaw: true })) {

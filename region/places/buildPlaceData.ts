@@ -1,9 +1,9 @@
-import type { Region } from '../../domain/region';
-import type { PlaceData } from '../../functions/src/places/placeData';
 import { buildStreets } from './buildStreets';
 import { buildVenues } from './buildVenues';
 import { LocalityIndex } from './localityIndex';
 import type { PlaceSources } from './placeSources';
+import type { Region } from '../../domain/region';
+import type { PlaceData } from '../../functions/src/places/placeData';
 
 export function buildPlaceData(
   sources: PlaceSources,

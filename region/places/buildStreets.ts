@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import type { LocalityIndex } from './localityIndex';
+import type { AddressPoint, PlaceSources } from './placeSources';
 import { getDistanceM, pickCoordinates, type Coordinates } from '../../domain/geo';
 import { MAX_PLACE_NAME_LENGTH } from '../../domain/limits';
 import type { PlaceCategory } from '../../domain/placeCategory';
@@ -17,8 +19,6 @@ import {
   type Position,
 } from '../geometry';
 import { getOutline } from '../osm/osmGeometry';
-import type { LocalityIndex } from './localityIndex';
-import type { AddressPoint, PlaceSources } from './placeSources';
 
 const PATH_POINT_SPACING_M = 50;
 const MAX_HOUSE_NUMBER_LENGTH = 19;

@@ -1,3 +1,7 @@
+import { parseHouseNumbers, parseStreetName } from './buildStreets';
+import type { LocalityIndex } from './localityIndex';
+import { locateVenue } from './locateVenue';
+import type { PlaceSources, VenueFeature } from './placeSources';
 import { getDistanceM, type Coordinates } from '../../domain/geo';
 import type { PlaceCategory } from '../../domain/placeCategory';
 import { AddressIndex } from '../../functions/src/places/addressIndex';
@@ -10,10 +14,6 @@ import {
 import { getComparisonKey } from '../../functions/src/places/searchTerms';
 import { containsPoint } from '../osm/osmGeometry';
 import type { Tags } from '../osm/osmTypes';
-import { parseHouseNumbers, parseStreetName } from './buildStreets';
-import type { LocalityIndex } from './localityIndex';
-import { locateVenue } from './locateVenue';
-import type { PlaceSources, VenueFeature } from './placeSources';
 
 const DUPLICATE_DISTANCE_M = 100;
 const GENERIC_CATEGORIES: PlaceCategory[] = ['Attraction', 'Building', 'Landmark', 'Venue'];

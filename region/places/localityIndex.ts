@@ -1,3 +1,4 @@
+import type { Boundary, PlaceSources, Settlement } from './placeSources';
 import { getDistanceM, type Coordinates } from '../../domain/geo';
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
 import { isInsideBounds } from '../../domain/region';
@@ -6,7 +7,6 @@ import { groupItems } from '../../functions/src/places/groupItems';
 import { PointIndex } from '../../functions/src/places/pointIndex';
 import { findMinimum } from '../findMinimum';
 import { containsPoint } from '../osm/osmGeometry';
-import type { Boundary, PlaceSources, Settlement } from './placeSources';
 
 /** A rarer `addr:city` that names no mapped settlement is taken for a misspelling. */
 const MIN_CITY_ADDRESS_COUNT = 5;

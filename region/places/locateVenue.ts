@@ -10,8 +10,8 @@ import { ARRIVAL_RADIUS_M } from '../../domain/limits';
 import type { AddressIndex } from '../../functions/src/places/addressIndex';
 import { findMinimum } from '../findMinimum';
 import { convertToCoordinates, getSignedArea, type Polygon, type Position } from '../geometry';
-import { containsPoint, getOutline } from '../osm/osmGeometry';
 import type { NamedFeature, PlaceSources } from './placeSources';
+import { containsPoint, getOutline } from '../osm/osmGeometry';
 
 const INTERIOR_POINT_PRECISION_M = 2;
 

@@ -3,10 +3,10 @@ import { MAX_LABEL_LENGTH, MAX_PLACE_NAME_LENGTH } from '../../domain/limits';
 import type { PlaceCategory } from '../../domain/placeCategory';
 import { truncateText } from '../../domain/text';
 import { getBounds, type Bounds } from '../geometry';
+import { getVenueCategory } from './venueCategory';
 import { getCenter, getOutline } from '../osm/osmGeometry';
 import type { OsmFeature } from '../osm/osmTypes';
 import { createTagLookup } from '../osm/tagTable';
-import { getVenueCategory } from './venueCategory';
 
 export interface NamedFeature extends OsmFeature {
   name: string;

@@ -3,10 +3,10 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { normalizeText } from '../../domain/text';
-import { ROUTING_DIRECTORY_NAME } from '../../functions/src/routing/valhallaConfig';
 import { encodeCountryExtract } from './country';
 import { DRIVING_SPEEDS } from './drivingSpeeds';
+import { normalizeText } from '../../domain/text';
+import { ROUTING_DIRECTORY_NAME } from '../../functions/src/routing/valhallaConfig';
 
 const VALHALLA_PATH = path.join(__dirname, '../../node_modules/.bin/valhalla');
 /** Valhalla's memory grows with its threads, and it defaults to one per core. */

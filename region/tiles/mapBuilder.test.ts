@@ -1,6 +1,7 @@
-import { VectorTile } from '@mapbox/vector-tile';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { FileSource, PMTiles } from 'pmtiles';
 

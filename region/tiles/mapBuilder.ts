@@ -3,11 +3,11 @@ import { FileWriter } from 's2-pmtiles/file';
 
 import type { Region } from '../../domain/region';
 import { WORLD_BOUNDS, type Position } from '../geometry';
-import type { OsmFeature } from '../osm/osmTypes';
 import { buildOceanPolygons } from './ocean';
 import { getTileFeatures, MAX_REGION_ZOOM, MIN_REGION_ZOOM } from './shortbread';
 import { TileSet } from './tileSet';
 import { loadWorldOutline } from './worldOutline';
+import type { OsmFeature } from '../osm/osmTypes';
 
 const MAX_WORLD_ZOOM = 4;
 

@@ -1,5 +1,6 @@
-import type { MultiPolygon, Position } from 'geojson';
 import { readFileSync } from 'node:fs';
+
+import type { MultiPolygon, Position } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 

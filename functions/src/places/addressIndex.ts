@@ -1,7 +1,7 @@
-import type { Coordinates } from '../../../domain/geo';
-import type { Place } from '../../../domain/place';
 import { createHousePlaces, decodePoints, type Street } from './placeData';
 import { PointIndex } from './pointIndex';
+import type { Coordinates } from '../../../domain/geo';
+import type { Place } from '../../../domain/place';
 
 const ADJACENT_DISTANCE_M = 60;
 const MAX_ADDRESS_DISTANCE_M = 300;

@@ -1,6 +1,6 @@
-import type { Place } from '../../../domain/place';
 import { createHousePlaces, type Street } from './placeData';
 import { getComparisonKey } from './searchTerms';
+import type { Place } from '../../../domain/place';
 
 /** What can follow the digits of a house number: "70 A", "4032 bis", "12-2". */
 const NUMBER_SUFFIX = /^([a-z]|bis|\d{1,2})$/;

@@ -1,11 +1,12 @@
-import polyline from '@mapbox/polyline';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import polyline from '@mapbox/polyline';
+
+import { getNameTerms } from './searchTerms';
 import type { Coordinates } from '../../../domain/geo';
 import type { Place } from '../../../domain/place';
 import type { PlaceCategory } from '../../../domain/placeCategory';
-import { getNameTerms } from './searchTerms';
 
 export const PLACES_FILE_NAME = 'places.json';
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { createSearchEntry, readPlaceData } from './placeData';
+import { createPlaceIndex, loadPlaceIndex, type PlaceIndex } from './placeIndex';
 import { getDistanceM } from '../../../domain/geo';
 import { MAX_QUERY_LENGTH } from '../../../domain/limits';
 import { placeSchema } from '../../../domain/place';
 import { SUGGESTED_CATEGORIES } from '../../../domain/placeCategory';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
-import { createSearchEntry, readPlaceData } from './placeData';
-import { createPlaceIndex, loadPlaceIndex, type PlaceIndex } from './placeIndex';
 
 const CAFE_BRASILERO = { lat: -34.90567, lon: -56.20469 };
 const POCITOS = { lat: -34.912, lon: -56.15 };

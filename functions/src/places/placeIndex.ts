@@ -1,6 +1,3 @@
-import { getDistanceM, type Coordinates } from '../../../domain/geo';
-import type { Place } from '../../../domain/place';
-import { normalizeText } from '../../../domain/text';
 import { AddressIndex } from './addressIndex';
 import { getCategoryPhrases } from './categoryPhrases';
 import { groupItems } from './groupItems';
@@ -8,6 +5,9 @@ import { searchHouseNumbers } from './houseNumberSearch';
 import { readPlaceData, type PlaceData } from './placeData';
 import { getComparisonKey, splitTerms } from './searchTerms';
 import { TextIndex } from './textIndex';
+import { getDistanceM, type Coordinates } from '../../../domain/geo';
+import type { Place } from '../../../domain/place';
+import { normalizeText } from '../../../domain/text';
 
 const MAX_RESULT_COUNT = 20;
 

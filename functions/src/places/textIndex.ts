@@ -37,7 +37,7 @@ export class TextIndex<Item extends SearchEntry> {
   /** Terms after the first may match the address instead, as in "pharmacy rivera". */
   findWithAddress([firstTerm = '', ...otherTerms]: string[]): Item[] {
     let items = this.findByPrefix([firstTerm]);
-    for (const term of otherTerms) {
+    for (const term of new Set(otherTerms)) {
       if (items.length === 0) break;
       const nameMatches = new Set(this.findByPrefix([firstTerm, term]));
       items = items.filter((item) => nameMatches.has(item) || this.hasAddressPrefix(item, term));

@@ -1,12 +1,13 @@
-import polyline from '@mapbox/polyline';
-import fc from 'fast-check';
 import path from 'node:path';
 
+import polyline from '@mapbox/polyline';
+import fc from 'fast-check';
+
+import { loadRouter, type Router } from './router';
 import { ROUTE_POLYLINE_PRECISION, travelModeSchema, type Route } from '../../../domain/eta';
 import { getDistanceM } from '../../../domain/geo';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
 import { readPlaceData } from '../places/placeData';
-import { loadRouter, type Router } from './router';
 
 const CAFE_BRASILERO = { lat: -34.90567, lon: -56.20469 };
 const POCITOS = { lat: -34.912, lon: -56.15 };

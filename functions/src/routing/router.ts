@@ -1,11 +1,13 @@
 import { access } from 'node:fs/promises';
 import path from 'node:path';
+
+import type * as Valhalla from '@valhallajs/valhallajs';
 import { z } from 'zod';
 
+import { createValhallaConfig, ROUTING_DIRECTORY_NAME } from './valhallaConfig';
 import { RefusalError } from '../../../domain/errors';
 import type { Route, TravelMode } from '../../../domain/eta';
 import { pickCoordinates, type Coordinates } from '../../../domain/geo';
-import { createValhallaConfig, ROUTING_DIRECTORY_NAME } from './valhallaConfig';
 
 export interface Router {
   /** Rejects with `route-unavailable` when a point is off the road network or no route exists. */
@@ -30,7 +32,7 @@ export async function loadRouter(regionDirectory: string): Promise<Router> {
   await access(path.join(regionDirectory, ROUTING_DIRECTORY_NAME));
   // Required here so that functions which never route do not load the native library.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { Actor }: typeof import('@valhallajs/valhallajs') = require('@valhallajs/valhallajs');
+  const { Actor }: typeof Valhalla = require('@valhallajs/valhallajs');
   // The binding keeps one engine per worker thread, so concurrent calls need no queue.
   const actor = new Actor(createValhallaConfig(regionDirectory));
 
