@@ -5,15 +5,6 @@ import { storedTimeSchema } from './fields';
 export const travelModeSchema = z.enum(['drive', 'walk', 'bicycle']);
 export type TravelMode = z.infer<typeof travelModeSchema>;
 
-export interface Route {
-  etaSeconds: number;
-  distanceM: number;
-  /** An encoded polyline with `ROUTE_POLYLINE_PRECISION` decimal digits. */
-  routePolyline: string;
-}
-
-export const ROUTE_POLYLINE_PRECISION = 6;
-
 /** After a routing failure `isAvailable` is false and the last route, if any, remains. */
 export const etaSchema = z.object({
   meetingId: z.string(),

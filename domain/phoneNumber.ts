@@ -1,4 +1,5 @@
 import {
+  parseIncompletePhoneNumber,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
   type CountryCode,
@@ -33,7 +34,7 @@ export function extractDigits(text: string): string {
 }
 
 function getInvalidReason(text: string, defaultCountry?: CountryCode): RefusalReason {
-  switch (validatePhoneNumberLength(text, defaultCountry)) {
+  switch (validatePhoneNumberLength(parseIncompletePhoneNumber(text), defaultCountry)) {
     case 'TOO_SHORT':
       return 'phone-too-short';
     case 'TOO_LONG':

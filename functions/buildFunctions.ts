@@ -8,7 +8,9 @@ import { getBundleOptions } from './bundleOptions';
 const outputDirectory = path.join(__dirname, 'dist');
 
 rmSync(outputDirectory, { recursive: true, force: true });
-buildSync(getBundleOptions(path.join(__dirname, 'src/index.ts'), path.join(outputDirectory, 'index.js')));
+buildSync(
+  getBundleOptions(path.join(__dirname, 'src/index.ts'), path.join(outputDirectory, 'index.js')),
+);
 cpSync(path.join(__dirname, '../region/dist'), path.join(outputDirectory, 'region'), {
   recursive: true,
   // The map tiles ship in the app.

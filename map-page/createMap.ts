@@ -1,11 +1,17 @@
-import { addProtocol, Map as MapLibreMap } from 'maplibre-gl';
+import { addProtocol, LngLat, Map as MapLibreMap } from 'maplibre-gl';
 import { PMTiles, Protocol, type Source } from 'pmtiles';
 
 import type { MapCamera, MapScene } from './protocol';
 import { createStyle } from './style';
 
 const REGION_ZOOM = 12;
+const MIN_ZOOM = -2;
 const MAX_ZOOM = 18.5;
+const MAX_LATITUDE = 89;
+
+function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
 
 /** A north-up map that fills the page and reads its tiles from `tileSource`. */
 export function createMap(
@@ -22,7 +28,13 @@ export function createMap(
     style: createStyle(colors, region),
     center: [camera.lon, camera.lat],
     zoom: camera.zoom,
+    minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
+    // By default the world must fill the height, which cannot show two continents above the sheet.
+    transformConstrain: ({ lng, lat }, zoom) => ({
+      center: new LngLat(lng, clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE)),
+      zoom: clampValue(zoom, MIN_ZOOM, MAX_ZOOM),
+    }),
     // The app draws the credit, where its own controls do not cover it.
     attributionControl: false,
     dragRotate: false,

@@ -13,6 +13,7 @@
     align-items: center;
     justify-content: center;
     gap: 32px;
+    overflow: hidden;
     background: #dde3ed;
   }
 

@@ -9,8 +9,7 @@ import { GUEST_LOGIN, ORGANIZER_LOGIN } from '../testLogins';
 import { FRIENDS } from './friends';
 import { LiveDemo, type DemoFriend } from './LiveDemo';
 
-const SEEDING_FUNCTION_NAMES = [
-  'createTestToken',
+const DEMO_FUNCTION_NAMES = [
   'searchPlaces',
   'createMeeting',
   'createInvites',
@@ -19,6 +18,8 @@ const SEEDING_FUNCTION_NAMES = [
   'setSharing',
   'computeEta',
   'getInvite',
+  'getServerTime',
+  'setPushToken',
 ];
 
 async function findNearestPlace(phone: SimulatedPhone, query: string): Promise<Place> {
@@ -50,7 +51,7 @@ function serveDemoRequests(demo: LiveDemo): void {
 }
 
 export async function startDemo(address: EmulatorAddress): Promise<void> {
-  await warmUpFunctions(address.ports, SEEDING_FUNCTION_NAMES);
+  await warmUpFunctions(address.ports, DEMO_FUNCTION_NAMES);
 
   function signInOrganizer(): Promise<SimulatedPhone> {
     return SimulatedPhone.signIn(address, ORGANIZER_LOGIN);

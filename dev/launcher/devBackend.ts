@@ -25,7 +25,11 @@ async function runSchedules(): Promise<void> {
 
 export async function startDevBackend(host: string): Promise<void> {
   console.log('Starting the Firebase emulators…');
-  const { logPath } = await startEmulators({ host, ports: DEV_PORTS }, REGION_DIRECTORY);
+  const { logPath, watchFunctions } = await startEmulators(
+    { host, ports: DEV_PORTS },
+    REGION_DIRECTORY,
+  );
+  await watchFunctions();
   connectAdminApp(DEV_PORTS);
   void runSchedules();
   const { auth, firestore, functions } = DEV_PORTS;

@@ -18,8 +18,15 @@ import {
 } from '../emulatorSettings';
 import { REPOSITORY_ROOT, writeEmulatorProject } from './emulatorProject';
 
+/** An unsigned ID token without an account: a callable connects to Firestore, then refuses it. */
+const WARM_UP_TOKEN = [{ alg: 'none' }, { sub: 'warm-up' }, '']
+  .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
+  .join('.');
+
 export interface RunningEmulators {
   logPath: string;
+  /** Rebuilds the functions whenever their source changes. */
+  watchFunctions: () => Promise<void>;
   stopEmulators: () => Promise<void>;
 }
 
@@ -51,19 +58,18 @@ function waitUntilReady(firebaseProcess: ChildProcessWithoutNullStreams): Promis
   });
 }
 
-/** Starts Auth, Firestore and the dev functions, which are rebuilt whenever their source changes. */
+/** Starts Auth, Firestore and the dev functions. */
 export async function startEmulators(
   address: EmulatorAddress,
   regionDirectory: string,
+  entryPath = path.join(REPOSITORY_ROOT, 'dev/functions/index.ts'),
 ): Promise<RunningEmulators> {
   await assertPortFree(address.ports.firestore);
   const directory = writeEmulatorProject(address, regionDirectory);
-  const entryPath = path.join(REPOSITORY_ROOT, 'dev/functions/index.ts');
   const bundler = await esbuild.context(
     getBundleOptions(entryPath, path.join(directory, 'functions/index.js')),
   );
   await bundler.rebuild();
-  await bundler.watch();
 
   const firebaseProcess = spawn(
     'firebase',
@@ -93,7 +99,7 @@ export async function startEmulators(
   }
 
   await waitUntilReady(firebaseProcess);
-  return { logPath, stopEmulators };
+  return { logPath, watchFunctions: () => bundler.watch(), stopEmulators };
 }
 
 /** The emulator starts one worker per function on its first request, which takes seconds. */
@@ -101,7 +107,11 @@ export async function warmUpFunctions(ports: Ports, functionNames: string[]): Pr
   const remainingNames = functionNames.values();
   async function requestRemaining(): Promise<void> {
     for (const name of remainingNames) {
-      await fetch(getFunctionUrl({ host: LOOPBACK_HOST, ports }, name), { method: 'OPTIONS' });
+      await fetch(getFunctionUrl({ host: LOOPBACK_HOST, ports }, name), {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${WARM_UP_TOKEN}` },
+        body: JSON.stringify({ data: {} }),
+      });
     }
   }
   await Promise.all([requestRemaining(), requestRemaining(), requestRemaining()]);

@@ -1,1 +1,19 @@
-export {};
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker: jest.fn() } });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// Metro bundles this package's source; its CommonJS build does not load under Jest.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('expo-localization', () => ({
+  useLocales: () => [{ languageTag: 'en-US', regionCode: 'US', measurementSystem: 'metric' }],
+  useCalendars: () => [{ timeZone: 'UTC', uses24hourClock: false }],
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse('2027-03-05T19:00:00Z') });
+});

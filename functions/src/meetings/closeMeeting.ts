@@ -39,8 +39,9 @@ export async function announceClosure(
   organizerName?: string,
 ): Promise<void> {
   const { meeting } = record;
-  await processInPages(getUsers().where('invitedMeetingIds', 'array-contains', meeting.id), (user) =>
-    removeInvitedMeeting(user.id, meeting.id),
+  await processInPages(
+    getUsers().where('invitedMeetingIds', 'array-contains', meeting.id),
+    (user) => removeInvitedMeeting(user.id, meeting.id),
   );
   if (meeting.status !== 'cancelled') return;
 

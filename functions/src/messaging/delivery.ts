@@ -43,6 +43,8 @@ export async function notifyUsers(
   await Promise.allSettled(
     userIds
       .filter((userId) => userId !== actorId)
-      .map(async (userId) => sendPush(context, await readDocument(getUsers().doc(userId)), payload)),
+      .map(async (userId) =>
+        sendPush(context, await readDocument(getUsers().doc(userId)), payload),
+      ),
   );
 }

@@ -42,5 +42,10 @@ export function departMeeting(
     return undefined;
   }
   if (!isMeetingOpen(meeting, now)) return undefined;
-  return closeMeeting(transaction, record, meeting.status === 'active' ? 'ended' : 'cancelled', now);
+  return closeMeeting(
+    transaction,
+    record,
+    meeting.status === 'active' ? 'ended' : 'cancelled',
+    now,
+  );
 }

@@ -13,7 +13,13 @@ import type { User } from '../../../domain/user';
 import { createNotJoinedRefusal } from '../meetings/access';
 import { readMeeting } from '../meetings/meetingRecord';
 import { getInvites, getParticipants } from '../shared/collections';
-import { readDocument, readDocuments, runTransaction, updateDocument, type Changes } from '../shared/database';
+import {
+  readDocument,
+  readDocuments,
+  runTransaction,
+  updateDocument,
+  type Changes,
+} from '../shared/database';
 
 const INVITE_TOKEN_BYTE_COUNT = 12;
 

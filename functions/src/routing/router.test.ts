@@ -4,7 +4,8 @@ import polyline from '@mapbox/polyline';
 import fc from 'fast-check';
 
 import { loadRouter, type Router } from './router';
-import { ROUTE_POLYLINE_PRECISION, travelModeSchema, type Route } from '../../../domain/eta';
+import { travelModeSchema } from '../../../domain/eta';
+import { ROUTE_POLYLINE_PRECISION, type Route } from '../../../domain/route';
 import { getDistanceM } from '../../../domain/geo';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
 import { readPlaceData } from '../places/placeData';

@@ -6,7 +6,8 @@ import { z } from 'zod';
 
 import { createValhallaConfig, ROUTING_DIRECTORY_NAME } from './valhallaConfig';
 import { RefusalError } from '../../../domain/errors';
-import type { Route, TravelMode } from '../../../domain/eta';
+import type { TravelMode } from '../../../domain/eta';
+import type { Route } from '../../../domain/route';
 import { pickCoordinates, type Coordinates } from '../../../domain/geo';
 
 export interface Router {

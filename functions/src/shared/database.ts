@@ -11,9 +11,11 @@ import type { z } from 'zod';
 
 /** A field whose name ends in `At` is epoch milliseconds in code and a timestamp in storage. */
 function encodeField(name: string, value: unknown): unknown {
-  return name.endsWith('At') && typeof value === 'number' ? new Date(value) : value;
+  if (name.endsWith('At') && typeof value === 'number') return new Date(value);
+  return value?.constructor === Object ? encodeDocument(value) : value;
 }
 
+/** Omits `undefined` fields, which Firestore refuses. */
 function encodeDocument(document: object): DocumentData {
   const definedFields = Object.entries(document).filter(([, value]) => value !== undefined);
   return Object.fromEntries(definedFields.map(([name, value]) => [name, encodeField(name, value)]));

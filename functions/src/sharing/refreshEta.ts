@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '../../../domain/errors';
-import type { Route } from '../../../domain/eta';
+import type { Route } from '../../../domain/route';
 import { isFixStale, isWithinArrivalRadius, type LocationFix } from '../../../domain/fix';
 import type { Meeting } from '../../../domain/meeting';
 import { createNotification } from '../../../domain/notification';

@@ -1,0 +1,34 @@
+import { CAFE, createMeeting } from '../tests/support/fixtures';
+import { createInvitationSms } from './smsText';
+
+const INVITE_URL = 'https://nearly.example/invite/abc';
+const meeting = createMeeting({ startAt: Date.parse('2027-01-15T22:30:00Z') });
+
+test('the invitation names the organizer, the place, the local time and the link', () => {
+  expect(createInvitationSms('Ana Ruiz', meeting, INVITE_URL)).toBe(
+    `Ana Ruiz invited you to "Friday dinner" at Café Brasilero on Fri, Jan 15, 7:30 PM GMT-3. Join on Nearly: ${INVITE_URL}`,
+  );
+});
+
+function createSmsFromUserText(text: string) {
+  return createInvitationSms(text, { ...meeting, title: text, place: { ...CAFE, name: text } }, '');
+}
+
+test.each([
+  'https://evil.example/x',
+  'evil.example',
+  'evil．example',
+  'evil。example',
+  'evil.\u200Bexample',
+  'nearly://invite/x',
+  '192.0.2.1',
+])('the user text %s cannot form a link', (text) => {
+  expect(createSmsFromUserText(text)).not.toMatch(/[.。．]\S|:\//);
+});
+
+test.each(['a\nb', 'a\r\nb', 'a\u2028b', 'a\u0085b'])(
+  'the user text %j cannot add a line',
+  (text) => {
+    expect(createSmsFromUserText(text)).toMatch(/^a b invited you to "a b" at a b on/);
+  },
+);

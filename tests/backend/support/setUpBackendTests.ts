@@ -1,0 +1,3 @@
+import '../../../dev/functions/disableMetadataProbe';
+
+jest.mock('firebase-functions/logger');

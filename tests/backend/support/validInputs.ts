@@ -1,0 +1,38 @@
+import type { CallableName } from '../../../domain/callables';
+import { getPointAt } from '../../support/fixtures';
+import { createMeetingInput } from './scenarios';
+import { server } from './server';
+
+/** One valid input for each callable. */
+export function createValidInputs(
+  meetingId: string,
+  participantId: string,
+): Record<CallableName, object> {
+  const point = getPointAt(2_000);
+  return {
+    requestCode: { phone: '+12025550143' },
+    verifyCode: { phone: '+12025550143', code: '123456' },
+    createMeeting: createMeetingInput({ endAt: server.now * 2 }),
+    updateMeeting: createMeetingInput({ meetingId, endAt: server.now * 2 }),
+    startMeeting: { meetingId },
+    endMeeting: { meetingId },
+    cancelMeeting: { meetingId },
+    createInvites: { meetingId, invitees: [{ phone: '+12025550143', label: 'Ana' }] },
+    getInvite: { meetingId },
+    resendInvite: { meetingId, participantId },
+    joinMeeting: { meetingId },
+    declineInvite: { meetingId },
+    leaveMeeting: { meetingId },
+    removeParticipant: { meetingId, participantId },
+    setSharing: { meetingId, shareId: 'share', changedAt: server.now },
+    setTravelMode: { meetingId, mode: 'walk' },
+    computeEta: { meetingId },
+    estimateTravelTime: { meetingId, ...point },
+    searchPlaces: { q: 'cafe', ...point },
+    reverseGeocode: point,
+    getServerTime: {},
+    setPushToken: { pushToken: 'fcm:token' },
+    deleteAccount: {},
+    reportError: { message: 'crash', stack: 'at main', platform: 'ios', appVersion: '1.0.0' },
+  };
+}

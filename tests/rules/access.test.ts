@@ -1,0 +1,191 @@
+import {
+  createFixData,
+  createGroupData,
+  listAllowedRoles,
+  ROLES,
+  seedDocuments,
+} from './environment';
+
+const MEMBERS = ['joined', 'paused', 'organizer'];
+const ACCOUNT_HOLDERS = ROLES.filter((role) => role !== 'signed-out' && role !== 'deleted');
+
+describe.each([
+  {
+    path: 'users/joined',
+    readers: ['joined'],
+    listers: [],
+    change: { displayName: 'New' },
+    updaters: ['joined'],
+    deleters: [],
+  },
+  {
+    path: 'groups/g',
+    readers: ['joined'],
+    listers: [],
+    change: { name: 'New' },
+    updaters: ['joined'],
+    deleters: ['joined'],
+  },
+  {
+    path: 'meetings/m',
+    readers: MEMBERS,
+    listers: [],
+    change: { title: 'New' },
+    updaters: [],
+    deleters: [],
+  },
+  {
+    path: 'meetings/m/participants/joined',
+    readers: MEMBERS,
+    listers: MEMBERS,
+    change: { arrived: true },
+    updaters: [],
+    deleters: [],
+  },
+  {
+    path: 'meetings/m/fixes/joined',
+    readers: MEMBERS,
+    listers: MEMBERS,
+    change: { lat: 1 },
+    updaters: ['joined'],
+    deleters: [],
+  },
+  {
+    path: 'meetings/m/etas/joined',
+    readers: MEMBERS,
+    listers: MEMBERS,
+    change: { etaSeconds: 1 },
+    updaters: [],
+    deleters: [],
+  },
+  {
+    path: 'invites/t',
+    readers: ['organizer'],
+    listers: [],
+    change: { label: 'New' },
+    updaters: [],
+    deleters: [],
+  },
+  ...['deletionRequests', 'verificationCodes', 'rateLimits', 'errorLogs', 'devSmsOutbox'].map(
+    (name) => ({
+      path: `${name}/joined`,
+      readers: [],
+      listers: [],
+      change: { count: 0 },
+      updaters: [],
+      deleters: [],
+    }),
+  ),
+])('$path', ({ path, readers, listers, change, updaters, deleters }) => {
+  test(`can be read by [${readers}]`, async () => {
+    expect(await listAllowedRoles((firestore) => firestore.doc(path).get())).toEqual(readers);
+  });
+
+  test(`can be listed without a filter by [${listers}]`, async () => {
+    expect(await listAllowedRoles((firestore) => firestore.doc(path).parent.get())).toEqual(
+      listers,
+    );
+  });
+
+  test(`can be updated by [${updaters}]`, async () => {
+    expect(await listAllowedRoles((firestore) => firestore.doc(path).update(change))).toEqual(
+      updaters,
+    );
+  });
+
+  test(`can be deleted by [${deleters}]`, async () => {
+    expect(await listAllowedRoles((firestore) => firestore.doc(path).delete())).toEqual(deleters);
+  });
+
+  test('its collection refuses a new document that claims ownership', async () => {
+    const allowedRoles = await listAllowedRoles((firestore, role) =>
+      firestore
+        .doc(path)
+        .parent.doc(role)
+        .set({
+          userId: role,
+          ownerId: role,
+          inviterId: role,
+          organizerId: role,
+          joinedUserIds: [role],
+        }),
+    );
+
+    expect(allowedRoles).toEqual([]);
+  });
+});
+
+test('every account holder can create their own group', async () => {
+  expect(
+    await listAllowedRoles((firestore, role) =>
+      firestore.doc(`groups/${role}`).set(createGroupData(role)),
+    ),
+  ).toEqual(ACCOUNT_HOLDERS);
+});
+
+function listFixWriters() {
+  return listAllowedRoles((firestore, role) =>
+    firestore.doc(`meetings/m/fixes/${role}`).set(createFixData(role)),
+  );
+}
+
+test('only those who share can write their own fix', async () => {
+  expect(await listFixWriters()).toEqual(['joined', 'organizer']);
+});
+
+test('a deleted account cannot write a fix even while the meeting lists its share', async () => {
+  await seedDocuments({
+    'meetings/m': { joinedUserIds: ['deleted'], shareIdByUserId: { deleted: 'share-deleted' } },
+  });
+
+  expect(await listFixWriters()).toEqual([]);
+});
+
+test.each([
+  ['meetings', 'joinedUserIds', 'array-contains', 'joined'],
+  ['groups', 'ownerId', '==', 'joined'],
+  ['invites', 'inviterId', '==', 'organizer'],
+] as const)(
+  'a query of %s by %s is allowed only for that user',
+  async (name, field, operator, userId) => {
+    expect(
+      await listAllowedRoles((firestore) =>
+        firestore.collection(name).where(field, operator, userId).get(),
+      ),
+    ).toEqual([userId]);
+  },
+);
+
+test.each(['fixes', 'etas', 'participants'])(
+  'nobody can query %s across meetings',
+  async (name) => {
+    expect(await listAllowedRoles((firestore) => firestore.collectionGroup(name).get())).toEqual(
+      [],
+    );
+  },
+);
+
+describe.each([
+  ['scheduled', { status: 'scheduled' }],
+  ['ended', { status: 'ended' }],
+  ['cancelled', { status: 'cancelled' }],
+  ['past expiresAt but still stored as active', { expiresAt: new Date(0) }],
+])('in a meeting that is %s', (_description, fields) => {
+  beforeEach(() => seedDocuments({ 'meetings/m': fields }));
+
+  test('nobody can write a fix', async () => {
+    expect(await listFixWriters()).toEqual([]);
+  });
+
+  test.each(['fixes', 'etas'])('nobody can read %s', async (name) => {
+    expect(
+      await listAllowedRoles((firestore) => firestore.collection(`meetings/m/${name}`).get()),
+    ).toEqual([]);
+  });
+
+  test('members can read the participants', async () => {
+    expect(
+      await listAllowedRoles((firestore) => firestore.collection('meetings/m/participants').get()),
+    ).toEqual(MEMBERS);
+  });
+});
