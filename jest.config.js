@@ -29,7 +29,10 @@ function createPhoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhoneTests.ts'],
-    transform: { '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.pmtiles$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
     transformIgnorePatterns,
   };
 }

@@ -60,7 +60,10 @@ export class LocationPublisher {
     await Promise.all(
       this.shareStore.state.shares.map(async (share) => {
         const meeting = meetings.find(({ id }) => id === share.meetingId);
-        if (meeting) await this.shareStore.updateShare(share, getMeetingFields(meeting));
+        if (meeting) {
+          const startedAt = meeting.status === share.status ? share.startedAt : Date.now();
+          await this.shareStore.updateShare(share, { ...getMeetingFields(meeting), startedAt });
+        }
         const isListed = meeting?.shareIdByUserId[userId] === share.shareId;
         // The list may predate this phone's last request, so a mismatch is only a hint.
         if (share.intent === 'share' && share.isSynced && !isListed) {
@@ -107,7 +110,7 @@ export class LocationPublisher {
   private async sendFix(share: Share, userId: string): Promise<void> {
     const position = this.shareStore.state.pendingPosition;
     if (!share.isSynced || !position) return;
-    if (!isPositionDue(share, position, this.clock.state.offsetMs)) return;
+    if (!isPositionDue(share, position)) return;
 
     const { meetingId, shareId } = share;
     const recordedAt = this.clock.toServerTime(Math.min(position.recordedAt, Date.now()));

@@ -103,8 +103,7 @@ export class ShareStore extends PersistedStore<ShareState> {
     position = this.state.pendingPosition,
   ): Promise<void> {
     const shares = candidates.filter((share) => isMeetingOpen(share, this.clock.getNow()));
-    const isNeeded =
-      position && shares.some((share) => isPositionDue(share, position, this.clock.state.offsetMs));
+    const isNeeded = position && shares.some((share) => isPositionDue(share, position));
     const pendingPosition = isNeeded ? position : undefined;
     if (isEqual(shares, this.state.shares) && pendingPosition === this.state.pendingPosition)
       return;

@@ -5,30 +5,28 @@ import { coordinatesSchema, pickCoordinates } from '../../domain/geo';
 import { isMeetingActive, meetingSchema, type Meeting } from '../../domain/meeting';
 
 /** What the user has asked for in one meeting, and how far this phone has got with it. */
-export const shareSchema = meetingSchema
-  .pick({ status: true, activatedAt: true, expiresAt: true })
-  .extend({
-    meetingId: z.string(),
-    destination: coordinatesSchema,
-    intent: z.enum(['share', 'pause', 'leave']),
-    /** Whether the server has confirmed `intent`. */
-    isSynced: z.boolean(),
-    /** The id that this phone generated when sharing was last turned on. */
-    shareId: z.string(),
-    /** In server time; orders intents that reach the server out of order. */
-    changedAt: z.number(),
-    /** In device time, like the positions below. */
-    startedAt: z.number(),
-    publishedPosition: positionSchema.optional(),
-    routedPosition: positionSchema.optional(),
-  });
+export const shareSchema = meetingSchema.pick({ status: true, expiresAt: true }).extend({
+  meetingId: z.string(),
+  destination: coordinatesSchema,
+  intent: z.enum(['share', 'pause', 'leave']),
+  /** Whether the server has confirmed `intent`. */
+  isSynced: z.boolean(),
+  /** The id that this phone generated when sharing was last turned on. */
+  shareId: z.string(),
+  /** In server time; orders intents that reach the server out of order. */
+  changedAt: z.number(),
+  /** Since when sharing is on and the meeting known to be active; in device time, like positions. */
+  startedAt: z.number(),
+  publishedPosition: positionSchema.optional(),
+  routedPosition: positionSchema.optional(),
+});
 export type Share = z.infer<typeof shareSchema>;
 
 export function getMeetingFields(
   meeting: Meeting,
-): Pick<Share, 'meetingId' | 'status' | 'activatedAt' | 'expiresAt' | 'destination'> {
-  const { id, status, activatedAt, expiresAt, place } = meeting;
-  return { meetingId: id, status, activatedAt, expiresAt, destination: pickCoordinates(place) };
+): Pick<Share, 'meetingId' | 'status' | 'expiresAt' | 'destination'> {
+  const { id, status, expiresAt, place } = meeting;
+  return { meetingId: id, status, expiresAt, destination: pickCoordinates(place) };
 }
 
 export function isShareLive(share: Share, now: number): boolean {
@@ -36,11 +34,11 @@ export function isShareLive(share: Share, now: number): boolean {
 }
 
 /** A position recorded before sharing started or the meeting became active is never due. */
-export function isPositionDue(share: Share, position: Position, clockOffsetMs: number): boolean {
+export function isPositionDue(share: Share, position: Position): boolean {
   return (
     share.intent === 'share' &&
-    share.activatedAt !== undefined &&
-    position.recordedAt >= Math.max(share.startedAt, share.activatedAt - clockOffsetMs) &&
+    share.status === 'active' &&
+    position.recordedAt >= share.startedAt &&
     shouldPublishFix(share.publishedPosition, position)
   );
 }

@@ -59,7 +59,7 @@ function SheetHandle(): ReactNode {
 }
 
 function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactNode {
-  return <View style={[style, useStyles().background]} />;
+  return <View testID="sheet" style={[style, useStyles().background]} />;
 }
 
 export function MapSheet({ children, ...sheetProps }: MapSheetProps): ReactNode {

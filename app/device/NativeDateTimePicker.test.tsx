@@ -1,0 +1,32 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { expectText, launchApp, pressControls } from '../../tests/support/screens';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+
+const PICKED_DATE = new Date('2027-03-06T11:15:00Z');
+
+async function pickOnIos() {
+  await pressControls(/^Starts/);
+  await fireEvent(screen.getByTestId('date-time-picker'), 'change', {
+    nativeEvent: { timestamp: PICKED_DATE.getTime() },
+  });
+  await pressControls('Done');
+}
+
+async function pickOnAndroid() {
+  jest
+    .spyOn(DateTimePickerAndroid, 'open')
+    .mockImplementation(({ onValueChange }) => onValueChange?.({} as never, PICKED_DATE));
+  await pressControls(/^Starts/);
+}
+
+test("the platform's picker sets the start time", async () => {
+  await launchApp(undefined, { DateTimePicker: NativeDateTimePicker });
+  await pressControls('Create');
+
+  await (Platform.OS === 'ios' ? pickOnIos() : pickOnAndroid());
+
+  expectText('Tomorrow, 11:15 AM');
+});

@@ -1,0 +1,102 @@
+import type { Invitation } from '../../domain/invite';
+import { throwRefusal } from '../../tests/support/FakeBackend';
+import {
+  createInvitation,
+  createMeeting,
+  createParticipant,
+  MEETING_ID,
+} from '../../tests/support/fixtures';
+import {
+  createPhone,
+  expectText,
+  launchApp,
+  pressControls,
+  runAndSettle,
+} from '../../tests/support/screens';
+
+async function openLink(
+  getInvite: () => Invitation = () => createInvitation(),
+  phone = createPhone(),
+) {
+  phone.backend.handlers.getInvite = getInvite;
+  await launchApp(phone);
+  await runAndSettle(() => phone.openUrl('nearly://invite/abc123'));
+  return phone;
+}
+
+test('shows the organizer, the place, the time and the people', async () => {
+  await openLink();
+
+  ['Ana Ruiz invited you', 'Café Brasilero', 'Today, 10:00 PM', 'Ana', 'You', '•• 0187'].forEach(
+    expectText,
+  );
+});
+
+test('says when sharing really starts and ends', async () => {
+  await openLink(() => createInvitation({ endAt: Date.parse('2027-03-08T00:00:00Z') }));
+
+  expectText(/from 9:00 PM until 9:00 AM tomorrow/);
+});
+
+test("adds the meeting's local time for an invitee in another time zone", async () => {
+  await openLink(() => createInvitation({ timeZone: 'America/Montevideo' }));
+
+  expectText(/7:00 PM GMT-3 local time/);
+});
+
+test('Join asks for location permission and starts sharing', async () => {
+  const phone = createPhone();
+  phone.permissions.location = 'undetermined';
+  phone.backend.handlers.joinMeeting = () =>
+    phone.backend.setDocuments({
+      meetings: [createMeeting()],
+      participants: [createParticipant()],
+    });
+  await openLink(undefined, phone);
+
+  await pressControls('Join');
+
+  expect(phone.systemCalls).toEqual(['prompt location', 'start tracking']);
+});
+
+test('Decline says that it can be undone', async () => {
+  const { backend } = await openLink();
+  backend.handlers.declineInvite = () =>
+    void (backend.handlers.getInvite = () => createInvitation({ status: 'declined' }));
+
+  await pressControls('Decline');
+
+  expectText('You declined. You can still join until it ends.');
+});
+
+test.each([
+  ['expired', 'This invitation has expired'],
+  ['cancelled', 'This meeting was cancelled'],
+  ['full', 'This meeting is full'],
+  ['joined', 'You’ve already joined this meeting.'],
+  ['left', 'You left. You can join again until it ends.'],
+] as const)('the status %s reads "%s"', async (status, text) => {
+  await openLink(() => createInvitation({ status }));
+
+  expectText(text);
+});
+
+test.each([
+  ['invite-removed', 'You’re no longer invited'],
+  ['invite-other-number', 'This was sent to another number'],
+  ['invite-unknown', 'Invitation not found'],
+  ['unreachable', 'Try again'],
+] as const)('the refusal %s reads "%s"', async (reason, text) => {
+  await openLink(() => throwRefusal(reason));
+
+  expectText(text);
+});
+
+test('tapping an invitation push opens the landing', async () => {
+  const phone = await launchApp();
+  phone.backend.handlers.getInvite = () => createInvitation();
+
+  await runAndSettle(() => phone.tapNotification(MEETING_ID));
+
+  expectText('Ana Ruiz invited you');
+});

@@ -1,0 +1,221 @@
+import { MINUTE_MS } from '../../domain/time';
+import {
+  createMeeting,
+  createParticipant,
+  createPosition,
+  createScheduledMeeting,
+  MEETING_ID,
+} from '../../tests/support/fixtures';
+import {
+  advanceTime,
+  createPhone,
+  expectNoText,
+  expectText,
+  launchApp,
+  openMap,
+  pressControls,
+  relaunchApp,
+  runAndSettle,
+} from '../../tests/support/screens';
+
+function createMeetingPhone(meeting = createMeeting()) {
+  return createPhone({ meetings: [meeting], participants: [createParticipant()] });
+}
+
+async function shareFromMap(phone = createMeetingPhone()) {
+  await openMap(await launchApp(phone));
+  await pressControls('Share location');
+  return phone;
+}
+
+test.each([
+  ['undetermined', /needs your permission/, 'Allow', 'prompt location'],
+  ['denied', /permission was denied/, 'Allow', 'prompt location'],
+  ['blocked', /blocked for Nearly/, 'Open Settings', 'open app settings'],
+  ['approximate', /Turn on Precise Location/, 'Open Settings', 'open app settings'],
+  ['services-off', /services are turned off/, 'Turn on', 'open location settings'],
+] as const)(
+  'with location %s, a banner names the cause and offers the remedy',
+  async (access, cause, remedy, systemCall) => {
+    const phone = createMeetingPhone();
+    phone.permissions.location = access;
+    await openMap(await launchApp(phone));
+    expectText(cause);
+
+    await pressControls(remedy);
+
+    expect(phone.systemCalls).toContain(systemCall);
+  },
+);
+
+test('permission revoked while sharing stops tracking and says so', async () => {
+  const phone = await shareFromMap();
+  phone.permissions.location = 'blocked';
+
+  await advanceTime(5_000);
+
+  expect(phone.isTracking).toBe(false);
+  expectText(/^Sharing stopped/);
+});
+
+test('30 s of inaccurate positions show the weak-signal banner', async () => {
+  const phone = await shareFromMap();
+  await advanceTime(30_000);
+
+  await runAndSettle(() => phone.deliverPositions([createPosition({ accuracyM: 900 })]));
+
+  expectText(/Weak GPS signal/);
+});
+
+test('S11: tracking that stays silent shows a warning', async () => {
+  await shareFromMap();
+
+  await advanceTime(2 * MINUTE_MS + 5_000);
+
+  expectText(/isn’t giving Nearly your location/);
+});
+
+test('a refused write shows an error', async () => {
+  const phone = await shareFromMap();
+  phone.backend.clockOffsetMs = -5 * MINUTE_MS;
+
+  await runAndSettle(() => phone.deliverPositions([createPosition()]));
+
+  expectText(/position was refused/);
+});
+
+test('refused notifications show a banner that leads to the settings', async () => {
+  const phone = createMeetingPhone();
+  phone.permissions.notifications = 'blocked';
+  await openMap(await launchApp(phone));
+  expectText(/Notifications are off/);
+
+  await pressControls('Turn on');
+
+  expect(phone.systemCalls).toEqual(['open app settings']);
+});
+
+describe('background permission', () => {
+  function shareWithoutBackgroundPermission(meeting = createMeeting()) {
+    const phone = createMeetingPhone(meeting);
+    phone.permissions.background = 'undetermined';
+    phone.promptAnswer = 'blocked';
+    return shareFromMap(phone);
+  }
+
+  test('is explained before it is requested', async () => {
+    const phone = await shareWithoutBackgroundPermission();
+
+    expectText('Only people who joined Friday dinner');
+    expectText('10:00 PM at the latest, or until you pause');
+    expect(phone.systemCalls).not.toContain('prompt background');
+  });
+
+  test('can be refused without stopping sharing', async () => {
+    const phone = await shareWithoutBackgroundPermission();
+
+    await pressControls('Continue');
+
+    expect([phone.permissions.background, phone.isTracking]).toEqual(['blocked', true]);
+  });
+
+  test('is not mentioned before the meeting is active', async () => {
+    await shareWithoutBackgroundPermission(createScheduledMeeting());
+
+    expectNoText('Put your phone away');
+  });
+});
+
+test('S9: a meeting that activates in the background starts sharing on the next foreground', async () => {
+  const phone = await shareFromMap(createMeetingPhone(createScheduledMeeting()));
+  await runAndSettle(() => phone.setStatus({ isForeground: false }));
+  await runAndSettle(() =>
+    phone.backend.updateMeeting(MEETING_ID, { status: 'active', activatedAt: Date.now() }),
+  );
+  expect(phone.isTracking).toBe(false);
+  expectNoText('Sharing');
+
+  await runAndSettle(() => phone.setStatus({ isForeground: true }));
+
+  expect(phone.isTracking).toBe(true);
+});
+
+test.each(['Meetings', 'Groups', 'Settings'])(
+  'the %s tab names the receiving meeting and pauses it',
+  async (tab) => {
+    const phone = await shareFromMap();
+    await pressControls('Back', tab);
+    expectText('Sharing with Friday dinner');
+
+    await pressControls('Pause');
+
+    expect(phone.isTracking).toBe(false);
+  },
+);
+
+test('an offline pause shows as pending', async () => {
+  const phone = await shareFromMap();
+  await runAndSettle(() => phone.setStatus({ isOnline: false }));
+
+  await pressControls('Pause sharing');
+
+  expectText(/Paused on this phone/);
+});
+
+test('a second phone publishes only after "Share from this phone"', async () => {
+  const phone = await openMap(
+    await launchApp(createMeetingPhone(createMeeting({ shareIdByUserId: { sam: 'first-phone' } }))),
+  );
+  expect(phone.isTracking).toBe(false);
+
+  await pressControls('Share from this phone');
+
+  expect(phone.isTracking).toBe(true);
+});
+
+describe.each([
+  {
+    action: 'leaving',
+    labels: ['Meeting options', 'Leave meeting', 'Leave meeting'],
+    text: 'Leaving…',
+    requestNames: ['leaveMeeting'],
+  },
+  {
+    action: 'signing out',
+    labels: ['Back', 'Settings', 'Sign out', 'Sign out'],
+    text: 'Send code',
+    requestNames: ['setSharing', 'setPushToken'],
+  },
+])('$action while offline', ({ labels, text, requestNames }) => {
+  async function actOffline() {
+    const phone = await shareFromMap();
+    await runAndSettle(() => phone.setStatus({ isOnline: false }));
+    await pressControls(...labels);
+    phone.backend.requests = [];
+    return phone;
+  }
+
+  test('stops tracking at the tap', async () => {
+    expect((await actOffline()).isTracking).toBe(false);
+  });
+
+  test('survives a restart', async () => {
+    await relaunchApp(await actOffline());
+
+    expectText(text);
+  });
+
+  test('reaches the server on reconnection', async () => {
+    const phone = await actOffline();
+    await relaunchApp(phone);
+
+    await runAndSettle(() => phone.setStatus({ isOnline: true }));
+
+    expect(phone.backend.requests.map(({ name }) => name)).toEqual(
+      expect.arrayContaining(requestNames),
+    );
+    expect(
+      phone.backend.documents.meetings.filter(({ shareIdByUserId }) => shareIdByUserId.sam),
+    ).toEqual([]);
+  });
+});
