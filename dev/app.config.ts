@@ -14,7 +14,6 @@ const config: ExpoConfig = {
   scheme,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icon.png' },
 };
 
 export default config;

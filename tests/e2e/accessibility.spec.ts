@@ -1,0 +1,32 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { TOURS } from '../screenshots/tours';
+import { test } from './support/test';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+for (const [tourName, runTour] of Object.entries(TOURS)) {
+  test(`axe finds no serious violation: ${tourName}`, async ({ openPhone }) => {
+    test.slow();
+    await runTour(openPhone, async ({ page }, stateName) => {
+      await page.evaluate(() =>
+        document
+          .getAnimations()
+          .forEach(
+            (animation) => animation.effect?.getTiming().iterations === 1 && animation.finish(),
+          ),
+      );
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({ colorScheme });
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        const seriousViolations = violations
+          .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+          .flatMap(({ id, nodes }) =>
+            nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+          );
+        expect.soft(seriousViolations, `${stateName}, ${colorScheme}`).toEqual([]);
+      }
+    });
+  });
+}
