@@ -21,7 +21,7 @@ const iconSvgByName = Object.fromEntries(
   [...PLACE_ICON_NAMES, 'pause', 'checkmark'].map((iconName) => [iconName, getIconSvg(iconName)]),
 );
 
-function bundleFile(entryPath: string): string {
+export function bundleFile(entryPath: string): string {
   const { outputFiles } = buildSync({
     entryPoints: [entryPath],
     bundle: true,

@@ -110,6 +110,10 @@ svg {
   font-size: 10px;
 }
 
+.at-pin .avatar + .avatar {
+  margin-left: -4px;
+}
+
 .badge {
   position: absolute;
   z-index: 1;

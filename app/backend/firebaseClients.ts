@@ -1,4 +1,4 @@
-import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeApp, setLogLevel, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
@@ -18,6 +18,8 @@ export function createFirebaseClients(
   persistence: Persistence,
   appName?: string,
 ): FirebaseClients {
+  // The SDK's warning about a failed write contains the document, and so a position.
+  setLogLevel('error');
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),

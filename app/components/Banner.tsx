@@ -6,7 +6,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton, type Action } from './Button';
 import { Icon, TONES, type IconName, type Tone } from './Icon';
-import { Fill, Row } from './layout';
+import { Row } from './layout';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
@@ -29,18 +29,18 @@ export function Banner({
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor }, onDismiss && styles.dismissible]}>
       <Icon name={icon} size={20} color={foreground} />
-      <Fill style={styles.message}>
-        <AppText variant="secondary" color={foreground} aria-live="polite">
+      <Row gap={10} isWrapping style={styles.content}>
+        <AppText variant="secondary" color={foreground} aria-live="polite" style={styles.message}>
           {message}
         </AppText>
-      </Fill>
-      {action && (
-        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="secondaryStrong" color={foreground} isCentered>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+        {action && (
+          <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+            <AppText variant="secondaryStrong" color={foreground}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
       {onDismiss && (
         <IconButton label="Dismiss" icon="close" color={foreground} onPress={onDismiss} />
       )}
@@ -62,6 +62,8 @@ export function OfflineBanner(): ReactNode {
 const styles = StyleSheet.create({
   banner: { minHeight: 48, paddingHorizontal: 14, borderRadius: 15 },
   dismissible: { paddingRight: 2 },
-  message: { paddingVertical: 10 },
-  action: { maxWidth: '36%' },
+  content: { flex: 1, rowGap: 2, paddingVertical: 10 },
+  // Where the message would get narrower than this, the action moves below it.
+  message: { flexGrow: 1, flexBasis: 165 },
+  action: { marginVertical: -10 },
 });

@@ -29,7 +29,15 @@ export function TextField(props: TextFieldProps): ReactNode {
           {label}
         </AppText>
       )}
-      <Row gap={8} style={[styles.box, isFocused && styles.focused, !!errorText && styles.invalid]}>
+      <Row
+        gap={8}
+        style={[
+          styles.box,
+          !!trailing && styles.withTrailing,
+          isFocused && styles.focused,
+          !!errorText && styles.invalid,
+        ]}
+      >
         {leading}
         <MaskInput
           {...inputProps}
@@ -53,13 +61,13 @@ const useStyles = createStylesHook((colors) => ({
   field: { gap: 8 },
   label: { marginLeft: 4 },
   box: {
-    paddingLeft: 14,
-    paddingRight: 4,
+    paddingHorizontal: 14,
     borderWidth: 2,
     borderRadius: CONTROL_RADIUS,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  withTrailing: { paddingRight: 4 },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   input: {

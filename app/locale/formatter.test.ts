@@ -10,7 +10,7 @@ function createTestFormatter(settings: Partial<LocaleSettings>) {
 }
 
 test.each([
-  [{ timeZone: 'America/Montevideo' }, '7:38 PM'],
+  [{ timeZone: 'America/Montevideo' }, '7:38\u00A0PM'],
   [{ timeZone: 'Europe/Berlin', languageTag: 'de-DE' }, '23:38'],
   [{ timeZone: 'America/Montevideo', uses24HourClock: true }, '19:38'],
 ])('one arrival time reads differently for %j', (settings, expected) => {
@@ -20,14 +20,19 @@ test.each([
 });
 
 test.each([
-  ['before midnight', '2027-03-05T23:50:00-05:00', '2027-03-05T23:59:00-05:00', '11:59 PM'],
-  ['at midnight', '2027-03-05T23:50:00-05:00', '2027-03-06T00:00:00-05:00', '12:00 AM tomorrow'],
-  ['on a 25-hour day', '2027-11-07T00:10:00-04:00', '2027-11-07T23:50:00-05:00', '11:50 PM'],
+  ['before midnight', '2027-03-05T23:50:00-05:00', '2027-03-05T23:59:00-05:00', '11:59\u00A0PM'],
+  [
+    'at midnight',
+    '2027-03-05T23:50:00-05:00',
+    '2027-03-06T00:00:00-05:00',
+    '12:00\u00A0AM tomorrow',
+  ],
+  ['on a 25-hour day', '2027-11-07T00:10:00-04:00', '2027-11-07T23:50:00-05:00', '11:50\u00A0PM'],
   [
     'past a 23-hour day',
     '2027-03-13T23:50:00-05:00',
     '2027-03-15T00:10:00-04:00',
-    '12:10 AM on Mon, Mar 15',
+    '12:10\u00A0AM on Mon, Mar 15',
   ],
 ])('formatMoment names the day %s', (_description, now, time, expected) => {
   expect(createTestFormatter({}).formatMoment(Date.parse(time), Date.parse(now))).toBe(expected);

@@ -1,5 +1,5 @@
-import { normalizeText } from '../../domain/text';
 import { DAY_MS } from '../../domain/time';
+import { preventLineBreaks } from './phrases';
 
 const METERS_PER_MILE = 1_609.344;
 const METERS_PER_FOOT = 0.3048;
@@ -20,6 +20,8 @@ export interface Formatter {
   formatDayAndTime: (time: number, now: number) => string;
   /** For use inside a sentence: "7:30 PM" today, otherwise with its day. */
   formatMoment: (time: number, now: number) => string;
+  /** Like `formatMoment`, but without the day if it is the day of `startTime`. */
+  formatEnd: (endTime: number, startTime: number, now: number) => string;
   formatDistance: (distanceM: number) => string;
 }
 
@@ -51,7 +53,13 @@ export function createFormatter(settings: LocaleSettings): Formatter {
   }
 
   function formatTime(time: number): string {
-    return normalizeText(timeFormat.format(time));
+    return preventLineBreaks(timeFormat.format(time));
+  }
+
+  function formatMoment(time: number, now: number): string {
+    const dayName = getRelativeDayName(time, now)?.toLowerCase();
+    if (dayName === 'today') return formatTime(time);
+    return `${formatTime(time)} ${dayName ?? `on ${dayFormat.format(time)}`}`;
   }
 
   return {
@@ -59,11 +67,11 @@ export function createFormatter(settings: LocaleSettings): Formatter {
     formatTime,
     formatDayAndTime: (time, now) =>
       `${getRelativeDayName(time, now) ?? dayFormat.format(time)}, ${formatTime(time)}`,
-    formatMoment(time, now) {
-      const dayName = getRelativeDayName(time, now)?.toLowerCase();
-      if (dayName === 'today') return formatTime(time);
-      return `${formatTime(time)} ${dayName ?? `on ${dayFormat.format(time)}`}`;
-    },
+    formatMoment,
+    formatEnd: (endTime, startTime, now) =>
+      getEpochDay(endTime) === getEpochDay(startTime)
+        ? formatTime(endTime)
+        : formatMoment(endTime, now),
     formatDistance(distanceM) {
       const shortDistance = Math.round(distanceM / (usesMiles ? METERS_PER_FOOT : 1) / 10) * 10;
       if (shortDistance < 1_000) return `${shortDistance} ${usesMiles ? 'ft' : 'm'}`;

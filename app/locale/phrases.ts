@@ -18,6 +18,10 @@ export const STATUS_WORDS: Record<ParticipantStatus, string> = {
   left: 'Left',
 };
 
+export function preventLineBreaks(text: string): string {
+  return text.replace(/\s/g, '\u00A0');
+}
+
 export function formatPeopleCount(count: number): string {
   return count === 1 ? '1 person' : `${count} people`;
 }

@@ -29,7 +29,7 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.captionStrong,
+        tabBarLabelStyle: [typography.captionStrong, { fontFamily: 'System' }],
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: 3,

@@ -26,6 +26,9 @@ export function BackgroundSharingScreen(props: ScreenProps<'BackgroundSharing'>)
       title="You’re sharing"
       footer={
         <>
+          <AppText variant="secondary" isCentered>
+            Next, allow location in the background.
+          </AppText>
           <Button
             label="Continue"
             isBusy={request.isPending}
@@ -36,11 +39,6 @@ export function BackgroundSharingScreen(props: ScreenProps<'BackgroundSharing'>)
       }
     >
       <ScrollBody>
-        <EmptyState
-          icon="phone-portrait"
-          title="Put your phone away"
-          message="Next, allow location all the time. Nearly uses it to keep your arrival time current, even when the app is closed."
-        />
         {meeting && (
           <ListCard>
             <ListRow icon="navigate" title="What" detail="Your latest position and arrival time" />
@@ -56,6 +54,11 @@ export function BackgroundSharingScreen(props: ScreenProps<'BackgroundSharing'>)
             />
           </ListCard>
         )}
+        <EmptyState
+          icon="phone-portrait"
+          title="Put your phone away"
+          message="Nearly keeps your arrival time current, even when the app is closed."
+        />
       </ScrollBody>
     </FormScreen>
   );

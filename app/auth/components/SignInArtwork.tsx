@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { AVATAR_COLORS } from '../../../domain/user';
 import { useTheme } from '../../theme/ThemeContext';
 
 const GRID_ROTATION = -14;
 const BLOCK_SIZE = 44;
-const STREET_OFFSETS = Array.from({ length: 25 }, (_, index) => (index - 12) * BLOCK_SIZE);
-const STREETS_PATH = STREET_OFFSETS.map((offset) => `M${offset} -600V600M-600 ${offset}H600`).join(
+const STREET_OFFSETS = Array.from({ length: 9 }, (_, index) => (index - 4) * BLOCK_SIZE);
+const STREETS_PATH = STREET_OFFSETS.map((offset) => `M${offset} -220V220M-220 ${offset}H220`).join(
   '',
 );
 const PIN_PATH = 'M0 0C-10 -14 -28 -28 -28 -48A28 28 0 1 1 28 -48C28 -28 10 -14 0 0Z';
@@ -25,16 +26,17 @@ export function SignInArtwork(): ReactNode {
   const { colors } = useTheme();
   const white = colors.onFill;
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox="-200 -280 400 500"
-      preserveAspectRatio="xMidYMid slice"
-    >
+    <Svg width="100%" height="100%" viewBox="-195 -200 380 400" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <RadialGradient id="streets" cx={0} cy={0} r={205} gradientUnits="userSpaceOnUse">
+          <Stop offset={0.5} stopColor={white} stopOpacity={0.18} />
+          <Stop offset={1} stopColor={white} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
       <Circle r={150} fill={white} opacity={0.05} />
       <Circle r={84} fill={white} opacity={0.08} />
       <G transform={`rotate(${GRID_ROTATION})`}>
-        <Path d={STREETS_PATH} stroke={white} strokeWidth={4} opacity={0.1} />
+        <Path d={STREETS_PATH} stroke="url(#streets)" strokeWidth={4} />
         {TRAVELERS.map(({ x, y, route, color }) => (
           <G key={color}>
             <Path d={route} fill="none" stroke={white} strokeWidth={4} strokeLinejoin="round" />

@@ -1,10 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
+import { Fill } from '../../components/layout';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { SignInArtwork } from './SignInArtwork';
+
+const WORDMARK_HEIGHT = 64;
 
 interface SignInLayoutProps extends PropsWithChildren {
   title?: string;
@@ -16,22 +19,29 @@ interface SignInLayoutProps extends PropsWithChildren {
 export function SignInLayout({ title, message, footer, children }: SignInLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const formRef = useRef<ScrollView>(null);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.hero, { paddingTop: insets.top }]}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <SignInArtwork />
-        </View>
+      <View
+        style={[styles.hero, { paddingTop: insets.top, minHeight: insets.top + WORDMARK_HEIGHT }]}
+      >
         <AppText
           variant="display"
           color="onFill"
+          isCentered
           allowFontScaling={false}
-          style={[styles.wordmark, { top: insets.top + 20 }]}
+          style={styles.wordmark}
         >
           Nearly
         </AppText>
+        <Fill aria-hidden>
+          <SignInArtwork />
+        </Fill>
       </View>
       <ScrollView
+        ref={formRef}
+        // When the keyboard shrinks the form, the field stays in view and the title scrolls away.
+        onLayout={() => formRef.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         style={styles.form}
@@ -61,7 +71,7 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomRightRadius: 30,
     backgroundColor: colors.header,
   },
-  wordmark: { position: 'absolute', left: 22, fontSize: 36, fontWeight: '800' },
+  wordmark: { flexShrink: 0, fontSize: 36, fontWeight: '800', lineHeight: WORDMARK_HEIGHT },
   form: { flexGrow: 0 },
   formContent: { padding: 20, paddingBottom: 4, gap: 8 },
   introduction: { gap: 4, marginBottom: 10 },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Invitation, InvitationPerson } from '../../../domain/invite';
 import { getMeetingName } from '../../../domain/meeting';
@@ -14,6 +14,11 @@ import { getShortName, joinDetails, STATUS_WORDS } from '../../locale/phrases';
 import { SharingWindowNote } from '../../meetings/components/SharingWindowNote';
 import { useStatusTime } from '../../meetings/hooks/useMeetings';
 import { PlaceRow } from '../../places/components/PlaceRow';
+
+function getRank({ state, isSelf }: InvitationPerson): number {
+  if (state === 'joined') return 0;
+  return isSelf ? 1 : 2;
+}
 
 function PersonTile({ person }: { person: InvitationPerson }): ReactNode {
   const user = useCurrentUser();
@@ -30,7 +35,7 @@ function PersonTile({ person }: { person: InvitationPerson }): ReactNode {
 
 export function InvitationDetails({ invitation }: { invitation: Invitation }): ReactNode {
   const { place, startAt, endAt, participants } = invitation;
-  const { formatDayAndTime, formatMoment, timeZone } = useFormatter();
+  const { formatDayAndTime, formatEnd, timeZone } = useFormatter();
   const now = useStatusTime();
   const organizer = participants.find(({ isOrganizer }) => isOrganizer);
   const startAtMeeting = formatMeetingStart(invitation);
@@ -54,21 +59,23 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }): R
           icon="time"
           title={formatDayAndTime(startAt, now)}
           detail={joinDetails(
-            endAt !== undefined && `Until ${formatMoment(endAt, now)}`,
+            endAt !== undefined && `Until ${formatEnd(endAt, startAt, now)}`,
             isOtherTimeZone && `Starts ${startAtMeeting} local time`,
           )}
         />
       </View>
-      <Row gap={0} isWrapping>
-        {participants.map((person) => (
-          <PersonTile key={person.id} person={person} />
-        ))}
-      </Row>
+      <ScrollView horizontal tabIndex={0} aria-label="People">
+        {[...participants]
+          .sort((first, second) => getRank(first) - getRank(second))
+          .map((person) => (
+            <PersonTile key={person.id} person={person} />
+          ))}
+      </ScrollView>
       <SharingWindowNote schedule={invitation} now={now} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  person: { width: '20%', minWidth: 64, alignItems: 'center', gap: 2, paddingBottom: 8 },
+  person: { width: 64, alignItems: 'center', gap: 2, paddingBottom: 8 },
 });

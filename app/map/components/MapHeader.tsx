@@ -98,6 +98,8 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: 16,
     borderRadius: 999,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 2px 10px ${colors.shadow}`,
   },

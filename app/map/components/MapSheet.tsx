@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,8 @@ import { MAP_BUTTON_SIZE, SHEET_RADIUS } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeContext';
 
 const COLLAPSED_HEIGHT = 88;
-const HALF_HEIGHT_RATIO = 0.5;
+/** On a small phone, the half-open sheet yields so that the map stays useful. */
+const MIN_MAP_HEIGHT = 350;
 const SNAP_POINT_COUNT = 3;
 const HALF_INDEX = 1;
 
@@ -30,7 +31,10 @@ export function useMapSheet(): MapSheetState {
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(HALF_INDEX);
   const collapsedHeight = COLLAPSED_HEIGHT + insets.bottom;
-  const halfHeight = Math.round(height * HALF_HEIGHT_RATIO);
+  const halfHeight = Math.max(
+    2 * COLLAPSED_HEIGHT,
+    Math.min(Math.round(height / 2), height - MIN_MAP_HEIGHT),
+  );
   const expandedHeight = height - insets.top - MAP_BUTTON_SIZE - 20;
   return {
     sheetProps: {
@@ -47,10 +51,21 @@ export function useMapSheet(): MapSheetState {
 function SheetHandle(): ReactNode {
   const styles = useStyles();
   const { animatedIndex, snapToIndex } = useBottomSheet();
+  const indexAtTouch = useRef<number>(undefined);
+
+  function snapToNextPoint(): void {
+    const index = animatedIndex.get();
+    // The handle follows a drag, so a drag ends on it like a tap.
+    const wasDragged = (indexAtTouch.current ?? index) !== index;
+    indexAtTouch.current = undefined;
+    if (!wasDragged) snapToIndex((Math.round(index) + 1) % SNAP_POINT_COUNT);
+  }
+
   return (
     <Touchable
       label="Resize list"
-      onPress={() => snapToIndex((Math.round(animatedIndex.get()) + 1) % SNAP_POINT_COUNT)}
+      onPointerDown={() => (indexAtTouch.current = animatedIndex.get())}
+      onPress={snapToNextPoint}
       style={styles.handle}
     >
       <View style={styles.handleBar} />

@@ -12,15 +12,17 @@ import { Icon } from '../../components/Icon';
 import { Fill, Row } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../locale/FormatterContext';
-import { formatAge, joinDetails, STATUS_WORDS } from '../../locale/phrases';
+import { formatAge, joinDetails, preventLineBreaks, STATUS_WORDS } from '../../locale/phrases';
 import { createStylesHook } from '../../theme/ThemeContext';
 import type { ParticipantRow } from '../participantRows';
 import { getArrivalText, getDetailText } from '../rowText';
 import { TRAVEL_MODES } from '../travelModes';
 
 /** Has its own clock, so that the ticking age does not render the whole row. */
-function FixAge({ recordedAt }: { recordedAt: number }): ReactNode {
-  return formatAge(useNow(SECOND_MS) - recordedAt);
+function FixAge({ recordedAt, isStale }: { recordedAt: number; isStale: boolean }): ReactNode {
+  return preventLineBreaks(
+    `${isStale ? 'last seen' : 'updated'} ${formatAge(useNow(SECOND_MS) - recordedAt)}`,
+  );
 }
 
 interface ParticipantListItemProps {
@@ -68,8 +70,8 @@ function ListItem({ row, isFocused, onSelect }: ParticipantListItemProps): React
                 <Icon name={TRAVEL_MODES[participant.travelMode].icon} size={14} />{' '}
               </>
             )}
-            {joinDetails(detail, fix && (row.isStale ? 'last seen ' : 'updated '))}
-            {fix && <FixAge recordedAt={fix.recordedAt} />}
+            {fix && detail !== '' ? `${detail} · ` : detail}
+            {fix && <FixAge recordedAt={fix.recordedAt} isStale={row.isStale} />}
           </AppText>
         )}
       </Fill>

@@ -12,14 +12,14 @@ export function SharingWindowNote({
   schedule: Schedule;
   now: number;
 }): ReactNode {
-  const { formatMoment } = useFormatter();
+  const { formatMoment, formatEnd } = useFormatter();
   const { activatesAt, expiresAt } = getSharingWindow(schedule, now);
   const isActive = schedule.activatedAt !== undefined || activatesAt <= now;
   const startText = isActive ? 'now' : formatMoment(activatesAt, now);
   return (
     <Banner
       icon="shield-checkmark"
-      message={`Only people who join see where you are, from ${startText} until ${formatMoment(expiresAt, now)}. Pause any time.`}
+      message={`Only people who join see where you are, from ${startText} until ${formatEnd(expiresAt, Math.max(activatesAt, now), now)}. Pause any time.`}
     />
   );
 }

@@ -14,11 +14,16 @@ export function useCacheCleanup(): void {
   const now = useStatusTime();
 
   useEffect(() => {
-    if (!meetings) return;
+    if (!meetings) return undefined;
+    // Erasing is asynchronous, and must not apply an outdated list to a new meeting.
+    let isCurrent = true;
     void liveData.eraseResults((queryName, scopeId) => {
+      if (!isCurrent || scopeId === userId) return false;
       const meeting = meetings.find(({ id }) => id === scopeId);
-      if (!meeting) return scopeId !== userId;
-      return holdsPositions(queryName) && !isMeetingActive(meeting, now);
+      return !meeting || (holdsPositions(queryName) && !isMeetingActive(meeting, now));
     });
+    return () => {
+      isCurrent = false;
+    };
   }, [liveData, meetings, now, userId]);
 }
