@@ -1,12 +1,12 @@
 import type { Persistence } from 'firebase/auth';
 
-import { createFirebaseBackend } from '../app/backend/createFirebaseBackend';
-import { createServices, type Services } from '../app/createServices';
-import type { Device } from '../app/device/device';
-import region from '../region/dist/region.json';
 import { createEmulatorClients } from './emulatorClients';
 import { LINK_ORIGIN, type EmulatorAddress } from './emulatorSettings';
+import { createFirebaseBackend } from '../app/backend/createFirebaseBackend';
+import { createServices, type Services } from '../app/createServices';
 import { DevClient } from './panel/DevClient';
+import type { Device } from '../app/device/device';
+import region from '../region/dist/region.json';
 
 export interface DevServices {
   services: Services;

@@ -3,8 +3,8 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
-import { createFirebaseClients, type FirebaseClients } from '../app/backend/firebaseClients';
 import { PROJECT_ID, type EmulatorAddress } from './emulatorSettings';
+import { createFirebaseClients, type FirebaseClients } from '../app/backend/firebaseClients';
 
 export function createEmulatorClients(
   { host, ports }: EmulatorAddress,

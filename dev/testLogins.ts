@@ -1,5 +1,5 @@
-import { AVATAR_COLORS } from '../domain/user';
 import { getFunctionUrl, type EmulatorAddress } from './emulatorSettings';
+import { AVATAR_COLORS } from '../domain/user';
 
 export interface TestLogin {
   phone: string;

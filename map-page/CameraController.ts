@@ -1,7 +1,7 @@
 import { LngLatBounds, type Map as MapLibreMap, type PaddingOptions } from 'maplibre-gl';
 
-import { decodeRoute } from '../domain/route';
 import type { MapScene } from './protocol';
+import { decodeRoute } from '../domain/route';
 
 const FIT_PADDING_PX = 60;
 const STREET_ZOOM = 16;

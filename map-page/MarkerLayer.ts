@@ -1,9 +1,9 @@
 import type { Map as MapLibreMap } from 'maplibre-gl';
 
-import type { Coordinates } from '../domain/geo';
 import { renderGroup, renderPin } from './markerElements';
 import { groupMarkers, layOutLabels, type Point } from './markerLayout';
 import type { MapMarker, MapScene } from './protocol';
+import type { Coordinates } from '../domain/geo';
 
 const GLIDE_DURATION_MS = 1_500;
 
@@ -22,8 +22,10 @@ function interpolatePosition({ marker, origin, endsAt }: Glide, now: number): Co
   };
 }
 
+/** Whole device pixels keep text sharp, and a slow glide then repaints only when it shows. */
 function moveElement(element: HTMLElement, { x, y }: Point): void {
-  element.style.setProperty('--position', `translate(${x}px, ${y}px)`);
+  const offsets = [x, y].map((offset) => Math.round(offset * devicePixelRatio) / devicePixelRatio);
+  element.style.setProperty('--position', `translate(${offsets.join('px, ')}px)`);
 }
 
 /** Draws the pin and the people as DOM elements above the map. */

@@ -1,5 +1,5 @@
 import { addProtocol, LngLat, Map as MapLibreMap } from 'maplibre-gl';
-import { PMTiles, Protocol, type Source } from 'pmtiles';
+import { Protocol, type PMTiles } from 'pmtiles';
 
 import type { MapCamera, MapScene } from './protocol';
 import { createStyle } from './style';
@@ -13,14 +13,14 @@ function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-/** A north-up map that fills the page and reads its tiles from `tileSource`. */
+/** A north-up map that fills the page and reads its tiles from `archive`. */
 export function createMap(
-  tileSource: Source,
+  archive: PMTiles,
   { colors, region }: Pick<MapScene, 'colors' | 'region'>,
   camera: MapCamera = { ...region.center, zoom: REGION_ZOOM },
 ): MapLibreMap {
   const protocol = new Protocol();
-  protocol.add(new PMTiles(tileSource));
+  protocol.add(archive);
   addProtocol('pmtiles', protocol.tile);
 
   const map = new MapLibreMap({

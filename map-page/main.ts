@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
-import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
+import { prewarm, type GeoJSONSource, type Map as MapLibreMap } from 'maplibre-gl';
+import { PMTiles } from 'pmtiles';
 
-import { decodeRoute } from '../domain/route';
 import { sendToApp, subscribeToApp } from './bridge';
 import { CameraController } from './CameraController';
 import { createMap } from './createMap';
@@ -9,6 +9,9 @@ import { MarkerLayer } from './MarkerLayer';
 import type { MapCamera, MapScene } from './protocol';
 import { createStyle, ROUTE_SOURCE_ID } from './style';
 import { createAppTileSource } from './tileSource';
+import { decodeRoute } from '../domain/route';
+
+const archive = new PMTiles(createAppTileSource());
 
 function drawRoute(map: MapLibreMap, { route, colors }: MapScene): void {
   const coordinates = decodeRoute(route?.polyline ?? '').map(({ lon, lat }) => [lon, lat]);
@@ -28,7 +31,7 @@ function applyPageColors({ colors }: MapScene): void {
 /** Creates the map and returns the function that draws each scene on it. */
 function startMap(initialScene: MapScene, camera?: MapCamera): (scene: MapScene) => void {
   let currentScene = initialScene;
-  const map = createMap(createAppTileSource(), initialScene, camera);
+  const map = createMap(archive, initialScene, camera);
   const cameraController = new CameraController(map);
   const markerLayer = new MarkerLayer(map, (markerIds) => sendToApp({ type: 'press', markerIds }));
   applyPageColors(initialScene);
@@ -75,3 +78,7 @@ subscribeToApp((message) => {
   drawScene(message.scene);
 });
 sendToApp({ type: 'ready' });
+
+// The worker and the archive's directory load while the app prepares the first scene.
+prewarm();
+void archive.getHeader();

@@ -1,4 +1,3 @@
-import type { PlaceIconName } from '../domain/placeCategory';
 import {
   describeMarker,
   MAX_GROUP_AVATAR_COUNT,
@@ -6,6 +5,7 @@ import {
   type MarkerLabel,
 } from './markerLayout';
 import type { MapMarker, MapScene } from './protocol';
+import type { PlaceIconName } from '../domain/placeCategory';
 
 type IconName = PlaceIconName | 'pause' | 'checkmark';
 
@@ -50,13 +50,14 @@ export function renderGroup(
   const soleMarker = markers.length === 1 && !isAtPin ? markers[0] : undefined;
   const hasHeading = soleMarker?.heading !== undefined;
   if (hasHeading) element.style.setProperty('--heading', `${soleMarker.heading}deg`);
-  element.ariaLabel = markers.map(describeMarker).join(', ');
 
+  const description = markers.map(describeMarker).join(', ');
   const appearances = markers.map(({ initials, color, state }) => [initials, color, state]);
-  const contentKey = JSON.stringify([appearances, isAtPin, hasHeading, label]);
+  const contentKey = JSON.stringify([description, appearances, isAtPin, hasHeading, label]);
   if (element.dataset.contentKey === contentKey) return;
   element.dataset.contentKey = contentKey;
 
+  element.ariaLabel = description;
   element.className = `marker ${isAtPin ? 'at-pin' : soleMarker ? 'single' : 'group'}`;
   element.style.setProperty('--pointer', soleMarker?.color ?? null);
   element.replaceChildren(...createAvatars(markers));

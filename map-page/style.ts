@@ -7,8 +7,8 @@ import type {
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 
-import type { Region } from '../domain/region';
 import type { MapColors } from './protocol';
+import type { Region } from '../domain/region';
 
 export const ROUTE_SOURCE_ID = 'route';
 

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 
 import { AppText } from '../../app/components/AppText';
 import type { DevServices } from '../createDevServices';
+import { simulation, type Simulation } from './simulation';
+import { emitSystemEvent } from './systemEvents';
 import { PanelButton, PanelSection } from '../panel/controls';
 import { offsetCoordinates } from '../simulation/offsetCoordinates';
 import { getWaypoints } from '../simulation/routeTravel';
-import { simulation, type Simulation } from './simulation';
-import { emitSystemEvent } from './systemEvents';
 
 const PERMISSIONS = {
   Allowed: 'granted',

@@ -1,5 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { IframeMapHost } from './IframeMapHost';
+import { createSampleContacts } from './sampleContacts';
+import { simulation } from './simulation';
+import { subscribeToSystemEvent } from './systemEvents';
 import type {
   Device,
   KeyValueStorage,
@@ -9,11 +14,6 @@ import type {
 import { canPrompt } from '../../app/device/permission';
 import type { Position } from '../../domain/fix';
 import { SECOND_MS } from '../../domain/time';
-import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { IframeMapHost } from './IframeMapHost';
-import { createSampleContacts } from './sampleContacts';
-import { simulation } from './simulation';
-import { subscribeToSystemEvent } from './systemEvents';
 
 type PermissionName = 'locationAccess' | `${'background' | 'contacts' | 'notification'}Permission`;
 

@@ -8,12 +8,12 @@ import { App } from '../../app/App';
 import type { Services } from '../../app/createServices';
 import { createDevServices } from '../createDevServices';
 import { DEV_PORTS, LOOPBACK_HOST, TEST_PORTS } from '../emulatorSettings';
-import { DevPanel } from '../panel/DevPanel';
 import { createBrowserDevice } from './createBrowserDevice';
 import { installOfflineSwitch } from './offlineSwitch';
 import { simulation } from './simulation';
 import { SimulationControls } from './SimulationControls';
 import { emitSystemEvent } from './systemEvents';
+import { DevPanel } from '../panel/DevPanel';
 
 declare global {
   interface Window {

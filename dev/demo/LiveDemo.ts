@@ -1,3 +1,4 @@
+import type { Friend } from './friends';
 import { pickCoordinates } from '../../domain/geo';
 import { isMeetingActive } from '../../domain/meeting';
 import type { Place } from '../../domain/place';
@@ -7,7 +8,6 @@ import { readDocument } from '../../functions/src/shared/database';
 import { offsetCoordinates } from '../simulation/offsetCoordinates';
 import { getWaypoints, type Waypoint } from '../simulation/routeTravel';
 import type { SimulatedPhone } from '../simulation/SimulatedPhone';
-import type { Friend } from './friends';
 
 export interface DemoFriend extends Pick<Friend, 'mode' | 'originOffset'> {
   phone: SimulatedPhone;

@@ -5,7 +5,7 @@ import type { ServerContext } from '../../functions/src/shared/context';
 import { createRegionLoaders } from '../../functions/src/shared/regionLoaders';
 import { LINK_ORIGIN } from '../emulatorSettings';
 
-export const DEV_SETTINGS: Settings = {
+const DEV_SETTINGS: Settings = {
   HASH_SECRET: 'a-development-secret-that-protects-nothing',
   LINK_ORIGIN,
   APP_ID: 'app.nearly.mobile',

@@ -11,3 +11,8 @@ export function connectAdminApp(ports: Ports, projectId = PROJECT_ID): void {
   process.env.GCLOUD_PROJECT = projectId;
   if (getApps().length === 0) initializeApp({ projectId });
 }
+
+export async function clearDatabase(ports: Ports, projectId = PROJECT_ID): Promise<void> {
+  const projectUrl = `http://${LOOPBACK_HOST}:${ports.firestore}/emulator/v1/projects/${projectId}`;
+  await fetch(`${projectUrl}/databases/(default)/documents`, { method: 'DELETE' });
+}

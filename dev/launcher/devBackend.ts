@@ -1,14 +1,14 @@
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
+import { connectAdminApp } from './adminApp';
+import { REPOSITORY_ROOT } from './emulatorProject';
+import { startEmulators } from './emulators';
 import { SECOND_MS } from '../../domain/time';
 import { advanceMeetings } from '../../functions/src/schedule/advanceMeetings';
 import { sweepExpiredData } from '../../functions/src/schedule/sweepExpiredData';
 import { DEV_PORTS } from '../emulatorSettings';
 import { createDevContext } from '../functions/devContext';
-import { connectAdminApp } from './adminApp';
-import { REPOSITORY_ROOT } from './emulatorProject';
-import { startEmulators } from './emulators';
 
 const SCHEDULE_INTERVAL_MS = 5 * SECOND_MS;
 const REGION_DIRECTORY = path.join(REPOSITORY_ROOT, 'region/dist');

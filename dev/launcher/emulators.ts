@@ -23,7 +23,7 @@ const WARM_UP_TOKEN = [{ alg: 'none' }, { sub: 'warm-up' }, '']
   .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
   .join('.');
 
-export interface RunningEmulators {
+interface RunningEmulators {
   logPath: string;
   /** Rebuilds the functions whenever their source changes. */
   watchFunctions: () => Promise<void>;

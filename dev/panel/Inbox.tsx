@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PanelButton } from './controls';
+import type { DevClient, InboxMessage } from './DevClient';
 import { AppText } from '../../app/components/AppText';
 import { lightTheme } from '../../app/theme/palettes';
 import { createAppInviteUrl, parseInviteToken } from '../../domain/inviteLink';
 import { SECOND_MS } from '../../domain/time';
-import { PanelButton } from './controls';
-import type { DevClient, InboxMessage } from './DevClient';
 
 export interface InboxProps {
   devClient: DevClient;

@@ -1,8 +1,8 @@
-import { callableSchemas, type CallableName } from '../../domain/callables';
-import type { User } from '../../domain/user';
 import { changeSharing, createAccount, readInvite, setUpMeeting } from './support/scenarios';
 import { callFunction, getRefusal } from './support/server';
 import { createValidInputs } from './support/validInputs';
+import { callableSchemas, type CallableName } from '../../domain/callables';
+import type { User } from '../../domain/user';
 
 const PUBLIC_NAMES: CallableName[] = ['requestCode', 'verifyCode'];
 const USER_NAMES = (Object.keys(callableSchemas) as CallableName[]).filter(

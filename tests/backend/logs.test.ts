@@ -1,5 +1,3 @@
-import { getErrorLogs } from '../../functions/src/shared/collections';
-import { readDocuments } from '../../functions/src/shared/database';
 import {
   createAccount,
   invitePhones,
@@ -8,6 +6,8 @@ import {
   setUpEmptyMeeting,
 } from './support/scenarios';
 import { callFunction, getRefusal, server } from './support/server';
+import { getErrorLogs } from '../../functions/src/shared/collections';
+import { readDocuments } from '../../functions/src/shared/database';
 
 const PHONE = '+12025550143';
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { callableSchemas, type CallableName } from '../../domain/callables';
-import { refusalReasonSchema } from '../../domain/errors';
 import { readInvite, setUpMeeting } from './support/scenarios';
 import { callFunction, getRefusal } from './support/server';
 import { createValidInputs } from './support/validInputs';
+import { callableSchemas, type CallableName } from '../../domain/callables';
+import { refusalReasonSchema } from '../../domain/errors';
 
 const CLEAR_OUTCOMES = [undefined, ...refusalReasonSchema.exclude(['server-error']).options];
 

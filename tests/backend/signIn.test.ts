@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '../../domain/time';
 import {
   createAccount,
   invitePhones,
@@ -9,6 +8,7 @@ import {
   signIn,
 } from './support/scenarios';
 import { callFunction, findDocumentPaths, getRefusal, server } from './support/server';
+import { MINUTE_MS } from '../../domain/time';
 
 const PHONE = '+12025550143';
 

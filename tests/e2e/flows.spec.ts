@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { getFunctionUrl } from '../../dev/emulatorSettings';
+import { getFunctionUrl, PROJECT_ID } from '../../dev/emulatorSettings';
 import { getFixes } from '../../functions/src/shared/collections';
 import { readDocument } from '../../functions/src/shared/database';
 import { getPointAt } from '../support/fixtures';
+import { findUndeclaredIndexes } from '../support/indexes';
 import { TEST_ADDRESS } from './support/browser';
 import {
   createPerson,
@@ -115,6 +116,14 @@ test('one of 5,000 contacts can be found and chosen', async ({ openPhone }) => {
   await phone.tapControls(/^Robin Okafor/);
 
   await expect(phone.getControl('Remove Robin Okafor')).toBeVisible();
+});
+
+test("every query of the organizer's screens has a declared index", async ({ openPhone }) => {
+  const { sam } = await setUpMeeting();
+  const phone = await (await openPhone({ login: sam.login })).openMap();
+  await phone.tapControls('Back', 'Groups', 'New group');
+
+  expect(await findUndeclaredIndexes(PROJECT_ID)).toEqual([]);
 });
 
 test.describe('offline', () => {

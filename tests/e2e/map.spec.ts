@@ -2,10 +2,9 @@ import { expect } from '@playwright/test';
 
 import { CAFE, getPointAt, OUTSIDE_REGION } from '../support/fixtures';
 import {
-  createPerson,
   getScheduledDetails,
   listFixOwners,
-  organizeMeeting,
+  setUpFullMeeting,
   setUpMeeting,
   shareFrom,
 } from './support/people';

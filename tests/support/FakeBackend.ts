@@ -1,3 +1,4 @@
+import { createUser, USER_ID } from './fixtures';
 import type { Backend, DocumentByQuery, QueryName, QueryObserver } from '../../app/backend/backend';
 import type { CallableInput, CallableName, CallableOutput } from '../../domain/callables';
 import { RefusalError, type RefusalReason } from '../../domain/errors';
@@ -6,7 +7,6 @@ import { pickCoordinates } from '../../domain/geo';
 import type { GroupInput } from '../../domain/group';
 import { isMeetingActive, isMeetingOpen, type Meeting } from '../../domain/meeting';
 import type { Profile } from '../../domain/user';
-import { createUser, USER_ID } from './fixtures';
 
 type Documents = { [Name in QueryName]: DocumentByQuery[Name][] };
 type Handlers = { [Name in CallableName]?: (input: CallableInput<Name>) => CallableOutput<Name> };

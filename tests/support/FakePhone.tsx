@@ -1,6 +1,8 @@
 import { useImperativeHandle, useLayoutEffect } from 'react';
 import { Button } from 'react-native';
 
+import { FakeBackend } from './FakeBackend';
+import { createPosition, REGION } from './fixtures';
 import { createServices, type Services } from '../../app/createServices';
 import type {
   Device,
@@ -14,8 +16,6 @@ import { canPrompt, type PermissionState } from '../../app/device/permission';
 import { createMemoryStorage } from '../../dev/simulation/memoryStorage';
 import type { Position } from '../../domain/fix';
 import type { AppMessage, PageMessage } from '../../map-page/protocol';
-import { FakeBackend } from './FakeBackend';
-import { createPosition, REGION } from './fixtures';
 
 type PermissionName = 'location' | 'background' | 'contacts' | 'notifications';
 

@@ -1,7 +1,7 @@
-import type { Meeting } from '../../domain/meeting';
-import type { Participant } from '../../domain/participant';
 import { CAFE, createEta, createFix, createMeeting, createParticipant } from './fixtures';
 import { createPhone, launchApp, openMap } from './screens';
+import type { Meeting } from '../../domain/meeting';
+import type { Participant } from '../../domain/participant';
 
 export function createAna(fields: Partial<Participant> = {}) {
   return createParticipant({ userId: 'ana', displayName: 'Ana Ruiz', sharing: true, ...fields });

@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { App } from '../../app/App';
-import type { Device } from '../../app/device/device';
 import type { FakeBackend } from './FakeBackend';
 import { FakePhone } from './FakePhone';
 import { MEETING_ID } from './fixtures';
+import { App } from '../../app/App';
+import type { Device } from '../../app/device/device';
 
 /** Runs `action`, then lets promises and `durationMs` of timers finish. */
 export async function runAndSettle(action?: () => unknown, durationMs = 1) {

@@ -1,7 +1,7 @@
-import type { Share } from '../../app/sharing/share';
-import type { Meeting } from '../../domain/meeting';
 import { FakePhone } from './FakePhone';
 import { createMeeting, createPosition } from './fixtures';
+import type { Share } from '../../app/sharing/share';
+import type { Meeting } from '../../domain/meeting';
 
 export function flushPromises() {
   return jest.advanceTimersByTimeAsync(0);

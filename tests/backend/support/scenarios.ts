@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { callFunction, clearMessages, server } from './server';
 import type { Coordinates } from '../../../domain/geo';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import type { User } from '../../../domain/user';
@@ -12,7 +13,6 @@ import {
 } from '../../../functions/src/shared/collections';
 import { readDocument, readDocuments } from '../../../functions/src/shared/database';
 import { CAFE, createFix, createUser, getPointAt } from '../../support/fixtures';
-import { callFunction, clearMessages, server } from './server';
 
 let accountCount = 0;
 

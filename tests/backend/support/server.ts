@@ -3,14 +3,15 @@ import { getFirestore, type CollectionReference } from 'firebase-admin/firestore
 import type { CallableRequest } from 'firebase-functions/https';
 import { write } from 'firebase-functions/logger';
 
-import { LOOPBACK_HOST, TEST_PORTS } from '../../../dev/emulatorSettings';
+import { TEST_PORTS } from '../../../dev/emulatorSettings';
 import { createDevContext } from '../../../dev/functions/devContext';
-import { connectAdminApp } from '../../../dev/launcher/adminApp';
+import { clearDatabase, connectAdminApp } from '../../../dev/launcher/adminApp';
 import type { CallableName, CallableOutput } from '../../../domain/callables';
 import type { NotificationPayload } from '../../../domain/notification';
 import { createFunctions } from '../../../functions/src/createFunctions';
 import type { ServerContext } from '../../../functions/src/shared/context';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
+import { findUndeclaredIndexes } from '../../support/indexes';
 
 /** Not the project of the Functions emulator, whose triggers would run beside the tests. */
 export const BACKEND_PROJECT_ID = 'demo-nearly-backend';
@@ -51,8 +52,7 @@ export function clearMessages() {
 }
 
 beforeEach(async () => {
-  const databaseUrl = `http://${LOOPBACK_HOST}:${TEST_PORTS.firestore}/emulator/v1/projects/${BACKEND_PROJECT_ID}/databases/(default)`;
-  await fetch(`${databaseUrl}/documents`, { method: 'DELETE' });
+  await clearDatabase(TEST_PORTS, BACKEND_PROJECT_ID);
   Object.assign(server, {
     context: createContext(),
     now: Date.now(),
@@ -62,7 +62,10 @@ beforeEach(async () => {
   clearMessages();
 });
 
-afterAll(() => deleteApp(getApp()));
+afterAll(async () => {
+  await deleteApp(getApp());
+  expect(await findUndeclaredIndexes(BACKEND_PROJECT_ID)).toEqual([]);
+});
 
 export function callFunction<Name extends CallableName>(
   caller: { id?: string; address?: string } | undefined,

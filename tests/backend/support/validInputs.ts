@@ -1,7 +1,7 @@
-import type { CallableName } from '../../../domain/callables';
-import { getPointAt } from '../../support/fixtures';
 import { createMeetingInput } from './scenarios';
 import { server } from './server';
+import type { CallableName } from '../../../domain/callables';
+import { getPointAt } from '../../support/fixtures';
 
 /** One valid input for each callable. */
 export function createValidInputs(

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Simulation } from '../../../dev/browser/simulation';
-import { fetchTestToken, type TestLogin } from '../../../dev/testLogins';
 import { TEST_ADDRESS } from './browser';
 import { readSmsTexts } from './people';
+import type { Simulation } from '../../../dev/browser/simulation';
+import { fetchTestToken, type TestLogin } from '../../../dev/testLogins';
 
 /** The app in one browser context, operated as a user would. */
 export class BrowserPhone {

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 
+import { BROWSER_OPTIONS, TEST_ADDRESS } from './browser';
 import { connectAdminApp } from '../../../dev/launcher/adminApp';
 import type { Waypoint } from '../../../dev/simulation/routeTravel';
 import { SimulatedPhone } from '../../../dev/simulation/SimulatedPhone';
@@ -11,7 +12,6 @@ import { getPhoneCountry, normalizePhoneNumber } from '../../../domain/phoneNumb
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { pickAvatarColor } from '../../../domain/user';
 import { CAFE } from '../../support/fixtures';
-import { BROWSER_OPTIONS, TEST_ADDRESS } from './browser';
 
 connectAdminApp(TEST_ADDRESS.ports);
 

@@ -1,8 +1,8 @@
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test';
 
+import { BrowserPhone } from './BrowserPhone';
 import type { Simulation } from '../../../dev/browser/simulation';
 import type { TestLogin } from '../../../dev/testLogins';
-import { BrowserPhone } from './BrowserPhone';
 
 interface PhoneOptions extends Partial<Simulation> {
   login?: TestLogin;

@@ -4,11 +4,11 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
+import { TEST_ADDRESS } from './browser';
 import { REPOSITORY_ROOT } from '../../../dev/launcher/emulatorProject';
 import { startEmulators, warmUpFunctions } from '../../../dev/launcher/emulators';
 import { callableSchemas } from '../../../domain/callables';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
-import { TEST_ADDRESS } from './browser';
 
 /** Serves an optimized web build of the dev entry against fresh emulators; returns how to stop. */
 export async function startTestServer(functionsEntryPath?: string) {
