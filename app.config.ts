@@ -1,15 +1,21 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 import { BRAND_COLORS } from './domain/brand';
 import { APP_SCHEME, INVITE_PATH_PREFIX } from './domain/inviteLink';
 import { version } from './package.json';
 
 // Expo loads these from .env; see .env.example.
-const { FIREBASE_PROJECT_ID, FIREBASE_API_KEY, FIREBASE_APP_ID, LINK_ORIGIN } = process.env;
+const settings = {
+  FIREBASE_PROJECT_ID: process.env.FIREBASE_PROJECT_ID,
+  FIREBASE_API_KEY: process.env.FIREBASE_API_KEY,
+  FIREBASE_APP_ID: process.env.FIREBASE_APP_ID,
+  LINK_ORIGIN: process.env.LINK_ORIGIN,
+};
 const appId = process.env.APP_ID || 'app.nearly.mobile';
-const linkHosts = LINK_ORIGIN ? [new URL(LINK_ORIGIN).host] : [];
+const linkHosts = settings.LINK_ORIGIN ? [new URL(settings.LINK_ORIGIN).host] : [];
 
 const BACKGROUND_LOCATION_PURPOSE =
   'Nearly keeps your position and arrival time current for an active meeting, even with your phone in your pocket.';
@@ -24,11 +30,18 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: BRAND_COLORS.action,
-  extra: { settings: { FIREBASE_PROJECT_ID, FIREBASE_API_KEY, FIREBASE_APP_ID, LINK_ORIGIN } },
+  extra: { settings },
   ios: {
     bundleIdentifier: appId,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        // `npm run ios` sets this: the development client reaches Metro without TLS.
+        NSAllowsLocalNetworking: process.env.ALLOW_LOCAL_NETWORKING === 'true',
+      },
+    },
   },
   android: {
     package: appId,
@@ -97,4 +110,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-task-manager adds the `fetch` background mode, which Nearly does not use.
+export default withInfoPlist(config, (modifiedConfig) => {
+  modifiedConfig.modResults.UIBackgroundModes = ['location'];
+  return modifiedConfig;
+});

@@ -1,6 +1,6 @@
-import { createEta, createFix } from '../tests/support/fixtures';
 import { getArrivalEstimate, getGroupArrival, getLeaveByTime, getMinutesLate } from './arrival';
 import { MINUTE_MS } from './time';
+import { createEta, createFix } from '../tests/support/fixtures';
 
 const START_AT = Date.parse('2027-03-05T19:30:00Z');
 

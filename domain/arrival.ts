@@ -2,7 +2,7 @@ import type { Eta } from './eta';
 import { isFixStale, type LocationFix } from './fix';
 import { MINUTE_MS, SECOND_MS } from './time';
 
-export const LEAVE_MARGIN_MS = 5 * MINUTE_MS;
+const LEAVE_MARGIN_MS = 5 * MINUTE_MS;
 
 export interface ArrivalEstimate {
   arrivalAt: number;
@@ -46,7 +46,7 @@ export interface Traveler {
   estimate?: ArrivalEstimate;
 }
 
-export type GroupArrival =
+type GroupArrival =
   | { kind: 'all-arrived' }
   | { kind: 'all-on-time' }
   | { kind: 'all-estimated'; lastArrivalAt: number }

@@ -1,4 +1,3 @@
-import { CAFE, createPosition } from '../tests/support/fixtures';
 import {
   hasMovedAway,
   isFixStale,
@@ -6,6 +5,7 @@ import {
   shouldComputeEta,
   shouldPublishFix,
 } from './fix';
+import { CAFE, createPosition } from '../tests/support/fixtures';
 
 describe('shouldPublishFix', () => {
   const previous = createPosition({ recordedAt: 0 });

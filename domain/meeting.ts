@@ -26,7 +26,7 @@ export const meetingSchema = z.object({
   shareIdByUserId: z.record(z.string(), z.string()),
 });
 export type Meeting = z.infer<typeof meetingSchema>;
-export type MeetingStatus = Meeting['status'];
+type MeetingStatus = Meeting['status'];
 
 function isTimeZone(timeZone: string): boolean {
   try {

@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import type { RefusalReason } from './errors';
 
-export type PhoneNumberResult =
+type PhoneNumberResult =
   { isValid: true; phone: string } | { isValid: false; reason: RefusalReason };
 
 const DECIMAL_DIGIT = /\p{Nd}/u;

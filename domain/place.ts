@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { makeOptional } from './fields';
 import { coordinatesSchema, type Coordinates } from './geo';

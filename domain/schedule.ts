@@ -9,7 +9,7 @@ import type { Meeting } from './meeting';
 
 export type Schedule = Pick<Meeting, 'startAt' | 'endAt' | 'activatedAt'>;
 
-export interface SharingWindow {
+interface SharingWindow {
   activatesAt: number;
   expiresAt: number;
 }

@@ -1,5 +1,5 @@
-import { CAFE, createMeeting } from '../tests/support/fixtures';
 import { createInvitationSms } from './smsText';
+import { CAFE, createMeeting } from '../tests/support/fixtures';
 
 const INVITE_URL = 'https://nearly.example/invite/abc';
 const meeting = createMeeting({ startAt: Date.parse('2027-01-15T22:30:00Z') });

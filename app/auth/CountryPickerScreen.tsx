@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
+import { searchCountries } from './countries';
 import { AppText } from '../components/AppText';
 import { Divider } from '../components/Card';
 import { ListRow } from '../components/ListRow';
@@ -8,7 +9,6 @@ import { FormScreen, LIST_PROPS, PinnedSection } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { EmptyState } from '../components/states';
 import type { ScreenProps } from '../navigation/routes';
-import { searchCountries } from './countries';
 
 export function CountryPickerScreen({ navigation }: ScreenProps<'CountryPicker'>): ReactNode {
   const [query, setQuery] = useState('');

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { KeyValueStorage } from '../device/device';
-import { listKeys, readJson, writeJson } from '../storage/jsonStorage';
 import { DOCUMENT_SCHEMAS, type Backend, type DocumentByQuery, type QueryName } from './backend';
 import { LiveQuery } from './LiveQuery';
 import { coalesceCalls } from './requests';
+import type { KeyValueStorage } from '../device/device';
+import { listKeys, readJson, writeJson } from '../storage/jsonStorage';
 
 export function holdsPositions(queryName: string): boolean {
   return queryName === 'fixes' || queryName === 'etas';

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { QueryObserver } from './backend';
 import { SECOND_MS } from '../../domain/time';
 import type { Unsubscribe } from '../device/device';
-import type { QueryObserver } from './backend';
 
 const INITIAL_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;

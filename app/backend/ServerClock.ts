@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { KeyValueStorage } from '../device/device';
-import { PersistedStore } from '../storage/PersistedStore';
 import type { Backend } from './backend';
 import { applyTimeout, BACKGROUND_REQUEST_TIMEOUT_MS } from './requests';
+import type { KeyValueStorage } from '../device/device';
+import { PersistedStore } from '../storage/PersistedStore';
 
 /** The device clock corrected by its last measured offset from the server's. */
 export class ServerClock extends PersistedStore<{ offsetMs: number }> {

@@ -11,13 +11,13 @@ import {
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 
-import { callableSchemas, type CallableOutput } from '../../domain/callables';
-import { meetingSchema } from '../../domain/meeting';
-import { SECOND_MS } from '../../domain/time';
 import type { Backend } from './backend';
 import type { FirebaseClients } from './firebaseClients';
 import { subscribeToQuery } from './firestoreQueries';
 import { toRefusalError } from './toRefusalError';
+import { callableSchemas, type CallableOutput } from '../../domain/callables';
+import { meetingSchema } from '../../domain/meeting';
+import { SECOND_MS } from '../../domain/time';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 

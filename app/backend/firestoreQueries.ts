@@ -10,7 +10,6 @@ import {
   type Query,
 } from 'firebase/firestore';
 
-import type { Unsubscribe } from '../device/device';
 import {
   DOCUMENT_SCHEMAS,
   type DocumentByQuery,
@@ -19,6 +18,7 @@ import {
 } from './backend';
 import type { FirebaseClients } from './firebaseClients';
 import { toRefusalError } from './toRefusalError';
+import type { Unsubscribe } from '../device/device';
 
 const MAX_LISTED_MEETING_COUNT = 200;
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Profile } from '../../domain/user';
-import { createStylesHook, useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { getInitials } from './getInitials';
 import { Icon } from './Icon';
 import { Row } from './layout';
+import type { Profile } from '../../domain/user';
+import { createStylesHook, useTheme } from '../theme/ThemeContext';
 
 const MAX_STACKED_AVATAR_COUNT = 4;
 

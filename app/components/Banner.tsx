@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsReachable } from '../backend/hooks';
-import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton, type Action } from './Button';
 import { Icon, TONES, type IconName, type Tone } from './Icon';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
+import { useIsReachable } from '../backend/hooks';
+import { useTheme } from '../theme/ThemeContext';
 
 interface BannerProps {
   icon: IconName;

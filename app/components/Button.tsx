@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { CONTROL_HEIGHT, CONTROL_RADIUS, MAP_BUTTON_SIZE } from '../theme/metrics';
-import type { ColorName } from '../theme/palettes';
-import { createStylesHook, useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { CONTROL_HEIGHT, CONTROL_RADIUS, MAP_BUTTON_SIZE } from '../theme/metrics';
+import type { ColorName } from '../theme/palettes';
+import { createStylesHook, useTheme } from '../theme/ThemeContext';
 
 export interface Action {
   label: string;

@@ -1,8 +1,8 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { createStylesHook } from '../theme/ThemeContext';
 import { AppText } from './AppText';
+import { createStylesHook } from '../theme/ThemeContext';
 
 export const CARD_PADDING = 15;
 export const CARD_RADIUS = 15;

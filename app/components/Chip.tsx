@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon, TONES, type IconName, type Tone } from './Icon';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
+import { useTheme } from '../theme/ThemeContext';
 
 interface ChipProps extends Action {
   icon?: IconName;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useIsOnline } from '../backend/hooks';
 import { EmptyState, ErrorState, Skeleton } from './states';
+import { useIsOnline } from '../backend/hooks';
 
 interface PendingStateProps {
   /** What is being loaded, such as "your meetings". */

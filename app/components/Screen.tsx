@@ -3,12 +3,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTROL_HEIGHT, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../theme/metrics';
-import { createStylesHook } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Button, IconButton, type Action } from './Button';
 import type { IconName } from './Icon';
 import { Fill, Row } from './layout';
+import { CONTROL_HEIGHT, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeContext';
 
 /** The margins and keyboard behaviour shared by every scrolling screen body. */
 export const SCROLL_PROPS = {

@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
 
-import { CONTROL_HEIGHT, CONTROL_RADIUS } from '../theme/metrics';
-import { createStylesHook, useTheme } from '../theme/ThemeContext';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { ErrorText } from './ErrorText';
 import { Row } from './layout';
+import { CONTROL_HEIGHT, CONTROL_RADIUS } from '../theme/metrics';
+import { createStylesHook, useTheme } from '../theme/ThemeContext';
 
 interface TextFieldProps extends Omit<MaskInputProps, 'onChangeText'> {
   label: string;

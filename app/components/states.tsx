@@ -2,12 +2,12 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
-import { getErrorText } from '../errors/getErrorText';
-import { createStylesHook } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { IconTile, type IconName, type Tone } from './Icon';
 import { Fill, Row } from './layout';
+import { getErrorText } from '../errors/getErrorText';
+import { createStylesHook } from '../theme/ThemeContext';
 
 const PULSE_DURATION_MS = 800;
 

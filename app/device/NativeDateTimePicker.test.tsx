@@ -2,8 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { expectText, launchApp, pressControls } from '../../tests/support/screens';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { expectText, launchApp, pressControls } from '../../tests/support/screens';
 
 const PICKED_DATE = new Date('2027-03-06T11:15:00Z');
 

@@ -2,10 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import type { DateTimePickerProps } from './device';
 import { Button } from '../components/Button';
 import { ModalFrame, SheetFrame } from '../components/overlays/frames';
 import { useTheme } from '../theme/ThemeContext';
-import type { DateTimePickerProps } from './device';
 
 function IosPicker({ title, initialTime, onConfirm, onCancel }: DateTimePickerProps): ReactNode {
   const [date, setDate] = useState(new Date(initialTime));

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { WebViewMapHost } from './WebViewMapHost';
 import type { PageMessage } from '../../map-page/protocol';
 import { createLivePhone } from '../../tests/support/liveMeeting';
 import { launchApp, pressControls, runAndSettle } from '../../tests/support/screens';
-import { WebViewMapHost } from './WebViewMapHost';
 
 const mockPostMessage = jest.fn();
 

@@ -4,9 +4,9 @@ import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
+import type { MapHostProps } from './device';
 import mapPageAsset from '../../map-page/dist/map-page.html';
 import tileArchiveAsset from '../../region/dist/map.pmtiles';
-import type { MapHostProps } from './device';
 
 // Web workers need a secure origin. The reserved name never resolves, and nothing requests it.
 const PAGE_URL = 'https://map.nearly.invalid/';

@@ -4,11 +4,11 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createActivationNotification } from '../../domain/notification';
-import { CAFE, createMeeting } from '../../tests/support/fixtures';
 import { expoContacts } from './expoContacts';
 import { expoLinks } from './expoLinks';
 import { expoNotifications } from './expoNotifications';
+import { createActivationNotification } from '../../domain/notification';
+import { CAFE, createMeeting } from '../../tests/support/fixtures';
 
 jest.mock('expo-contacts', () => ({
   Contact: { getAllDetails: jest.fn() },

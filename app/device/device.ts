@@ -1,10 +1,10 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { PermissionState } from './permission';
 import type { TravelMode } from '../../domain/eta';
 import type { Position } from '../../domain/fix';
 import type { NotificationPayload } from '../../domain/notification';
 import type { Place } from '../../domain/place';
-import type { PermissionState } from './permission';
 
 export type Unsubscribe = () => void;
 

@@ -2,8 +2,8 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
-import type { TravelMode } from '../../domain/eta';
 import type { LinkService } from './device';
+import type { TravelMode } from '../../domain/eta';
 
 const APPLE_MAPS_MODES: Record<TravelMode, string> = { drive: 'd', walk: 'w', bicycle: 'c' };
 

@@ -1,10 +1,10 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
-import { BRAND_COLORS } from '../../domain/brand';
-import { toPosition } from './toPosition';
 import type { LocationService } from './device';
 import { toPermissionState } from './permission';
+import { toPosition } from './toPosition';
+import { BRAND_COLORS } from '../../domain/brand';
 
 const TASK_NAME = 'share-location';
 const UPDATE_INTERVAL_MS = 2_000;

@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 
-import { idSchema } from '../../domain/fields';
 import type { NotificationService } from './device';
 import { toPermissionState } from './permission';
+import { idSchema } from '../../domain/fields';
 
 const CHANNEL_ID = 'meetings';
 

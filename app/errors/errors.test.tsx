@@ -1,8 +1,8 @@
+import { reportUncaughtErrors } from './reportUncaughtErrors';
 import { FakePhone } from '../../tests/support/FakePhone';
 import { createLivePhone } from '../../tests/support/liveMeeting';
 import { expectText, launchApp, pressControls } from '../../tests/support/screens';
 import { flushPromises } from '../../tests/support/sharing';
-import { reportUncaughtErrors } from './reportUncaughtErrors';
 
 function CrashingMapHost(): never {
   throw new Error('no tile at -34.90567 for +12025550143');

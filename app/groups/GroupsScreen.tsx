@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useGroups } from './useGroups';
 import { PendingState } from '../components/PendingState';
 import { FloatingButtonSpacer, ScrollBody, TabScreen } from '../components/Screen';
 import { EmptyState } from '../components/states';
@@ -8,7 +9,6 @@ import { formatPeopleCount } from '../locale/phrases';
 import { useStackNavigation } from '../navigation/routes';
 import { getLabelAvatar, getMemberShortName } from '../people/members';
 import { SharingBar } from '../sharing/components/SharingBar';
-import { useGroups } from './useGroups';
 
 export function GroupsScreen(): ReactNode {
   const navigation = useStackNavigation();

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getClosedState } from './closedInvitations';
 import { MapButton } from '../components/Button';
 import { PendingState } from '../components/PendingState';
 import { FormScreen, ScrollBody } from '../components/Screen';
@@ -12,7 +13,6 @@ import { PlacePreviewMap } from '../map/components/PlacePreviewMap';
 import type { ScreenProps } from '../navigation/routes';
 import { SCREEN_MARGIN, SHEET_RADIUS } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeContext';
-import { getClosedState } from './closedInvitations';
 import { InvitationActions } from './components/InvitationActions';
 import { InvitationDetails } from './components/InvitationDetails';
 import { useInvitationQueryOptions } from './useInvitationQueryOptions';

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../domain/time';
 import { preventLineBreaks } from './phrases';
+import { DAY_MS } from '../../domain/time';
 
 const METERS_PER_MILE = 1_609.344;
 const METERS_PER_FOOT = 0.3048;

@@ -1,10 +1,10 @@
+import type { ParticipantRow } from './participantRows';
 import { getGroupArrival } from '../../domain/arrival';
 import { getMeetingStatus, type Meeting } from '../../domain/meeting';
 import { isAttending } from '../../domain/participant';
 import { getSharingWindow } from '../../domain/schedule';
 import type { Formatter } from '../locale/formatter';
 import { formatPeopleCount, joinDetails } from '../locale/phrases';
-import type { ParticipantRow } from './participantRows';
 
 interface Headline {
   title: string;

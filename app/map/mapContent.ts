@@ -1,3 +1,4 @@
+import type { ParticipantRow } from './participantRows';
 import { pickCoordinates, type Coordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import { getPlaceIconName } from '../../domain/placeCategory';
@@ -5,7 +6,6 @@ import { isInsideBounds, type Region } from '../../domain/region';
 import type { MapContent, MapMarker } from '../../map-page/protocol';
 import { getInitials } from '../components/getInitials';
 import { formatWaitTime } from '../locale/phrases';
-import type { ParticipantRow } from './participantRows';
 
 export interface LocalPositions {
   /** Where each person was when their fix was purged; held in memory only. */

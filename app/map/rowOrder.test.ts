@@ -1,8 +1,8 @@
+import type { ParticipantRow } from './participantRows';
+import { orderRows } from './rowOrder';
 import type { ParticipantStatus } from '../../domain/participant';
 import { MINUTE_MS } from '../../domain/time';
 import { createParticipant } from '../../tests/support/fixtures';
-import type { ParticipantRow } from './participantRows';
-import { orderRows } from './rowOrder';
 
 function createRow(id: string, status: ParticipantStatus, arrivalAt?: number) {
   const estimate = arrivalAt === undefined ? undefined : { arrivalAt, isCurrent: true };

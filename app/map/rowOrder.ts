@@ -1,6 +1,6 @@
+import type { ParticipantRow } from './participantRows';
 import type { ParticipantStatus } from '../../domain/participant';
 import { MINUTE_MS } from '../../domain/time';
-import type { ParticipantRow } from './participantRows';
 
 /** An estimate must be this much earlier than another before its row moves above it. */
 const REORDER_THRESHOLD_MS = 2 * MINUTE_MS;

@@ -1,7 +1,7 @@
+import type { ParticipantRow } from './participantRows';
 import type { Formatter } from '../locale/formatter';
 import { formatMinutes } from '../locale/phrases';
 import type { ColorName } from '../theme/palettes';
-import type { ParticipantRow } from './participantRows';
 
 interface ArrivalText {
   title: string;

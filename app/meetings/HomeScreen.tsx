@@ -2,6 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
 
+import { getHomeSections, isInvitation } from './homeSections';
 import { hasRefusalReason } from '../../domain/errors';
 import { useCurrentUser } from '../auth/UserContext';
 import { Banner } from '../components/Banner';
@@ -11,10 +12,9 @@ import { FloatingButtonSpacer, SCROLL_PROPS, TabScreen } from '../components/Scr
 import { EmptyState } from '../components/states';
 import { useInvitationQueryOptions } from '../invites/useInvitationQueryOptions';
 import { useStackNavigation } from '../navigation/routes';
-import { SharingBar } from '../sharing/components/SharingBar';
 import { InvitationCard, MeetingCard } from './components/meetingCards';
-import { getHomeSections, isInvitation } from './homeSections';
 import { useMeetings, useStatusTime } from './hooks/useMeetings';
+import { SharingBar } from '../sharing/components/SharingBar';
 
 export function HomeScreen(): ReactNode {
   const navigation = useStackNavigation();

@@ -9,6 +9,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import type { StackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { usePendingRoute, type PendingRoute } from './usePendingRoute';
 import { AccountGate } from '../auth/AccountGate';
 import { CodeEntryScreen } from '../auth/CodeEntryScreen';
 import { CountryPickerScreen } from '../auth/CountryPickerScreen';
@@ -29,9 +32,6 @@ import { ProfileScreen } from '../settings/ProfileScreen';
 import { BackgroundSharingScreen } from '../sharing/BackgroundSharingScreen';
 import { useSharingSync } from '../sharing/hooks/useSharingSync';
 import { useTheme } from '../theme/ThemeContext';
-import type { StackParams } from './routes';
-import { TabNavigator } from './TabNavigator';
-import { usePendingRoute, type PendingRoute } from './usePendingRoute';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const SCREEN_OPTIONS = { headerShown: false };

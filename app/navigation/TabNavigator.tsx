@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { TabParams } from './routes';
 import { Icon } from '../components/Icon';
 import { GroupsScreen } from '../groups/GroupsScreen';
 import { HomeScreen } from '../meetings/HomeScreen';
@@ -9,7 +10,6 @@ import { SettingsScreen } from '../settings/SettingsScreen';
 import { useBackgroundPrompt } from '../sharing/hooks/useBackgroundPrompt';
 import { typography } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
-import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const TAB_BAR_HEIGHT = 60;

@@ -12,11 +12,11 @@ import { EmptyState, ErrorState, Skeleton } from '../components/states';
 import { useDeviceQuery } from '../device/useDeviceQuery';
 import { getReasonText } from '../errors/getErrorText';
 import { useServices } from '../ServicesContext';
-import { useLocationAccess } from '../sharing/hooks/useLocationAccess';
 import { PlaceRow } from './components/PlaceRow';
 import { PlaceSuggestions } from './components/PlaceSuggestions';
 import { useChoosePlace } from './hooks/useChoosePlace';
 import { usePlaceSearch } from './hooks/usePlaceSearch';
+import { useLocationAccess } from '../sharing/hooks/useLocationAccess';
 
 export function PlaceSearchScreen(): ReactNode {
   const { device, region } = useServices();

@@ -7,13 +7,13 @@ import { AppText } from '../components/AppText';
 import { Avatar, getAvatarProps } from '../components/Avatar';
 import { ListCard, SectionTitle } from '../components/Card';
 import { ListRow } from '../components/ListRow';
+import { AppearanceChoice } from './components/AppearanceChoice';
+import { PermissionsCard } from './components/PermissionsCard';
 import { useOverlays } from '../components/overlays/OverlayContext';
 import { ScrollBody, TabScreen } from '../components/Screen';
 import { useStackNavigation } from '../navigation/routes';
 import { useServices } from '../ServicesContext';
 import { SharingBar } from '../sharing/components/SharingBar';
-import { AppearanceChoice } from './components/AppearanceChoice';
-import { PermissionsCard } from './components/PermissionsCard';
 
 export function SettingsScreen(): ReactNode {
   const { session } = useServices();

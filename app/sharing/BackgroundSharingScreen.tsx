@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getMeetingName } from '../../domain/meeting';
+import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ListCard } from '../components/Card';
 import { ListRow } from '../components/ListRow';

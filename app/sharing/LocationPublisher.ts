@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getMeetingFields, isPositionDue, type Share } from './share';
+import type { ShareStore } from './ShareStore';
 import { hasRefusalReason } from '../../domain/errors';
 import { isAccurate, shouldComputeEta, type Position } from '../../domain/fix';
 import type { Meeting } from '../../domain/meeting';
 import type { Backend } from '../backend/backend';
 import { applyTimeout, coalesceCalls, isAccessLost } from '../backend/requests';
 import type { ServerClock } from '../backend/ServerClock';
-import { getMeetingFields, isPositionDue, type Share } from './share';
-import type { ShareStore } from './ShareStore';
 
 export interface PublisherState {
   /** Why the last intent or fix did not get through; cleared by the next that does. */

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ShareStore } from './ShareStore';
 import { isAccurate, type Position } from '../../domain/fix';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import { coalesceCalls } from '../backend/requests';
 import type { DeviceStatus, LocationAccess, LocationService } from '../device/device';
-import type { ShareStore } from './ShareStore';
 
 const SILENCE_TIMEOUT_MS = 2 * MINUTE_MS;
 const WEAK_SIGNAL_TIMEOUT_MS = 30 * SECOND_MS;

@@ -1,12 +1,12 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
+import { getMeetingFields, isPositionDue, isShareLive, shareSchema, type Share } from './share';
 import { positionSchema, type Position } from '../../domain/fix';
 import { isMeetingOpen, type Meeting } from '../../domain/meeting';
 import type { ServerClock } from '../backend/ServerClock';
 import type { Device } from '../device/device';
 import { PersistedStore } from '../storage/PersistedStore';
-import { getMeetingFields, isPositionDue, isShareLive, shareSchema, type Share } from './share';
 
 const shareStateSchema = z.object({
   shares: z.array(shareSchema),

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from '../device/device';
 import { readJson, writeJson } from './jsonStorage';
+import type { KeyValueStorage } from '../device/device';
 
 /** Observable state that survives a restart. Await `restored` before reading or changing it. */
 export class PersistedStore<State extends object> {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { PersistedStore } from './PersistedStore';
 import { travelModeSchema } from '../../domain/eta';
 import { placeSchema } from '../../domain/place';
 import type { KeyValueStorage } from '../device/device';
-import { PersistedStore } from './PersistedStore';
 
 /** Kept across sign-outs. */
 const devicePreferencesSchema = z.object({

@@ -1,5 +1,5 @@
-import { SERVER_ENVIRONMENT } from '../../tests/support/productionSettings';
 import { parseServerConfig } from './config';
+import { SERVER_ENVIRONMENT } from '../../tests/support/productionSettings';
 
 function parseWith(changes: Record<string, string | undefined>) {
   return parseServerConfig({ ...SERVER_ENVIRONMENT, ...changes });

@@ -2,7 +2,6 @@ import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import type { CallableName } from '../../domain/callables';
 import { deleteAccount } from './accounts/deleteAccount';
 import { hasProfileChanged, propagateProfile } from './accounts/propagateProfile';
 import { setPushToken } from './accounts/setPushToken';
@@ -24,6 +23,7 @@ import type { ServerContext } from './shared/context';
 import { computeEta, estimateTravelTime, setTravelMode } from './sharing/etaHandlers';
 import { setSharing } from './sharing/setSharing';
 import { getWebResponse } from './web/getWebResponse';
+import type { CallableName } from '../../domain/callables';
 
 type OtherFunctionName = 'web' | 'propagateProfile' | 'advanceMeetings' | 'sweepExpiredData';
 

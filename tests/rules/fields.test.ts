@@ -1,3 +1,4 @@
+import { createFixData, createGroupData, getFirestoreAs, isAllowed } from './environment';
 import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_FIX_ACCURACY_M,
@@ -6,7 +7,6 @@ import {
   MAX_LABEL_LENGTH,
 } from '../../domain/limits';
 import { createPhones } from '../support/fixtures';
-import { createFixData, createGroupData, getFirestoreAs, isAllowed } from './environment';
 
 describe('a fix', () => {
   function canWriteFix(fields: object) {

@@ -1,5 +1,5 @@
-import { createPerson, reservePhone } from '../e2e/support/people';
 import { defineTour, LONG_NAME } from './tour';
+import { createPerson, reservePhone } from '../e2e/support/people';
 
 export const tourSignIn = defineTour(async (openPhone, visitState) => {
   const phone = await openPhone();

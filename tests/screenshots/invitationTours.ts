@@ -1,8 +1,8 @@
+import { defineTour } from './tour';
 import { FRIENDS } from '../../dev/demo/friends';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
 import { AVATAR_COLORS } from '../../domain/user';
 import { createLogin, createPerson, organizeMeeting, readInviteUrl } from '../e2e/support/people';
-import { defineTour } from './tour';
 
 const SEARCH_FIELD = 'Search places or addresses';
 

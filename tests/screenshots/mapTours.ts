@@ -1,3 +1,4 @@
+import { defineTour, LONG_NAME } from './tour';
 import { FRIENDS } from '../../dev/demo/friends';
 import { offsetCoordinates } from '../../dev/simulation/offsetCoordinates';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
@@ -10,7 +11,6 @@ import {
   shareFrom,
 } from '../e2e/support/people';
 import { CAFE, getPointAt, OUTSIDE_REGION, PARK } from '../support/fixtures';
-import { defineTour, LONG_NAME } from './tour';
 
 const FRIEND_POSITIONS = [
   PARK,
@@ -53,7 +53,7 @@ export const tourLiveMap = defineTour(async (openPhone, visitState) => {
   await visitState(phone, 'sharing-explained', 'Put your phone away');
   await phone.tapControls('Continue');
   await visitState(phone, 'map', /^Everyone/);
-  await phone.tapControls(/^Maya Chen/);
+  await phone.tapControls('Resize list', /^Maya Chen/);
   await visitState(phone, 'map-focus', 'Fit all');
   await phone.tapControls('Fit all', 'Meeting options');
   await visitState(phone, 'map-menu', 'Manage guests');

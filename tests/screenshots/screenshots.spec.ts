@@ -2,8 +2,8 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
 
-import { test } from '../e2e/support/test';
 import { TOURS } from './tours';
+import { test } from '../e2e/support/test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const PHONE_SIZES = {

@@ -2,10 +2,10 @@ import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SignInArtwork } from './SignInArtwork';
 import { AppText } from '../../components/AppText';
 import { Fill } from '../../components/layout';
 import { createStylesHook } from '../../theme/ThemeContext';
-import { SignInArtwork } from './SignInArtwork';
 
 const WORDMARK_HEIGHT = 64;
 

@@ -8,12 +8,12 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
-import { getErrorText } from '../../errors/getErrorText';
-import { useRequiredContext } from '../../ServicesContext';
 import { ConfirmationDialog, type Confirmation } from './ConfirmationDialog';
 import { ModalFrame } from './frames';
 import { MenuSheet, type Menu } from './MenuSheet';
 import { Toast } from './Toast';
+import { getErrorText } from '../../errors/getErrorText';
+import { useRequiredContext } from '../../ServicesContext';
 
 interface Overlays {
   showMenu: (menu: Menu) => void;

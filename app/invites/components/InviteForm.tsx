@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { Delivery } from './DeliveryReport';
+import { SmsPreview } from './SmsPreview';
 import type { Member } from '../../../domain/group';
 import type { Meeting } from '../../../domain/meeting';
 import { getRemainingCapacity, type Participant } from '../../../domain/participant';
@@ -16,8 +18,6 @@ import { useGroups } from '../../groups/useGroups';
 import { MemberPicker } from '../../people/components/MemberPicker';
 import { isNumberLike } from '../../people/contactIndex';
 import { useMemberSelection } from '../../people/hooks/useMemberSelection';
-import type { Delivery } from './DeliveryReport';
-import { SmsPreview } from './SmsPreview';
 
 interface InviteFormProps {
   meeting: Meeting;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getMeetingName, isMeetingOpen, type Meeting } from '../../../domain/meeting';
 import { AppText } from '../../components/AppText';
@@ -11,7 +12,6 @@ import { useOverlays } from '../../components/overlays/OverlayContext';
 import { useFormatter } from '../../locale/FormatterContext';
 import { joinDetails } from '../../locale/phrases';
 import { useStackNavigation } from '../../navigation/routes';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAP_BUTTON_SIZE, SCREEN_MARGIN } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { createPersonItems, isManageable, useGuestMenu } from '../hooks/useGuestMenu';

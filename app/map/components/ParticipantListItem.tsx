@@ -37,13 +37,12 @@ function ListItem({ row, isFocused, onSelect }: ParticipantListItemProps): React
   const formatter = useFormatter();
   const arrival = getArrivalText(row, formatter);
   const detail = getDetailText(row, formatter);
+  const avatar = getAvatarProps(participant);
   const isDimmed = !isAttending(participant);
 
   const content = (
     <Row style={[styles.row, isFocused && styles.focused]}>
-      <View style={(isDimmed || row.isStale) && styles.dimmed}>
-        <Avatar {...getAvatarProps(participant)} />
-      </View>
+      <Avatar name={avatar.name} color={isDimmed || row.isStale ? undefined : avatar.color} />
       <Fill>
         <Row gap={8}>
           <AppText
@@ -120,7 +119,6 @@ export const ParticipantListItem = memo(ListItem, isEqual);
 const useStyles = createStylesHook((colors) => ({
   row: { minHeight: 64, paddingHorizontal: 18, paddingVertical: 8 },
   focused: { backgroundColor: colors.highlight },
-  dimmed: { opacity: 0.45 },
   status: { flexShrink: 0 },
   arrival: { maxWidth: '30%', alignItems: 'flex-end' },
   note: { textAlign: 'right' },

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { hasMovedAway } from '../../../domain/fix';
 import type { Meeting } from '../../../domain/meeting';
+import { useIsReachable } from '../../backend/hooks';
 import { Banner } from '../../components/Banner';
 import { NotificationBanner } from '../../notifications/NotificationBanner';
 import { SharingProblemBanner } from '../../sharing/components/SharingProblemBanner';
 import { useOwnSharing } from '../../sharing/hooks/useOwnSharing';
-import { useIsReachable } from '../../backend/hooks';
 import type { ParticipantRow } from '../participantRows';
 
 interface SharingNoticesProps {

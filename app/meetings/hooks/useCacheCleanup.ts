@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
+import { useRetainedMeetings, useStatusTime } from './useMeetings';
 import { isMeetingActive } from '../../../domain/meeting';
 import { useCurrentUser } from '../../auth/UserContext';
 import { holdsPositions } from '../../backend/LiveData';
 import { useServices } from '../../ServicesContext';
-import { useRetainedMeetings, useStatusTime } from './useMeetings';
 
 /** Keeps positions only for active meetings, and other results only for the user's meetings. */
 export function useCacheCleanup(): void {

@@ -1,6 +1,9 @@
 import { useDeferredValue, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { ContactRow } from './ContactRow';
+import { ContactsStatus } from './ContactsStatus';
+import { SelectedMembers } from './SelectedMembers';
 import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
 import { Divider, SectionTitle } from '../../components/Card';
@@ -10,9 +13,6 @@ import { TextField } from '../../components/TextField';
 import { isNumberLike, searchContacts } from '../contactIndex';
 import { useContacts } from '../hooks/useContacts';
 import type { MemberSelection } from '../hooks/useMemberSelection';
-import { ContactRow } from './ContactRow';
-import { ContactsStatus } from './ContactsStatus';
-import { SelectedMembers } from './SelectedMembers';
 
 interface MemberPickerProps extends PropsWithChildren {
   selection: MemberSelection;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PlaceRow } from './PlaceRow';
 import { pickCoordinates, type Coordinates } from '../../../domain/geo';
 import { SUGGESTED_CATEGORIES, getPlaceIconName } from '../../../domain/placeCategory';
 import { ListCard, SectionTitle } from '../../components/Card';
@@ -16,7 +17,6 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../ServicesContext';
 import { locateUser } from '../../sharing/locateUser';
 import { useChoosePlace } from '../hooks/useChoosePlace';
-import { PlaceRow } from './PlaceRow';
 
 interface PlaceSuggestionsProps {
   origin: Coordinates;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { SharingProblemBanner } from './SharingProblemBanner';
 import { getMeetingName, isMeetingActive, type Meeting } from '../../../domain/meeting';
 import { Banner, OfflineBanner } from '../../components/Banner';
 import { useMeetings, useStatusTime } from '../../meetings/hooks/useMeetings';
 import { useServices } from '../../ServicesContext';
 import { useOwnSharing } from '../hooks/useOwnSharing';
-import { SharingProblemBanner } from './SharingProblemBanner';
 
 function MeetingSharingBanner({ meeting }: { meeting: Meeting }): ReactNode {
   const isTracking = useStore(useServices().tracker.store, (state) => state.isTracking);

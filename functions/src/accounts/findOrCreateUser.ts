@@ -1,11 +1,11 @@
+import { completeDeletion } from './deleteAccount';
+import { addInvitedMeeting, findUserByPhone } from './users';
 import type { Invite } from '../../../domain/invite';
 import { pickAvatarColor, type User } from '../../../domain/user';
 import { getDeletionRequests, getInvites, getParticipants, getUsers } from '../shared/collections';
 import type { ServerContext } from '../shared/context';
 import { readDocument, readDocuments, runTransaction, updateDocument } from '../shared/database';
 import { processInPages } from '../shared/paging';
-import { completeDeletion } from './deleteAccount';
-import { addInvitedMeeting, findUserByPhone } from './users';
 
 async function linkParticipant(userId: string, invite: Invite, now: number): Promise<void> {
   if (now >= invite.expiresAt) return;

@@ -1,3 +1,4 @@
+import { deliverInvite } from './deliverInvite';
 import type { CallableOutput } from '../../../domain/callables';
 import { RefusalError } from '../../../domain/errors';
 import { mergeByPhone } from '../../../domain/group';
@@ -11,7 +12,6 @@ import { addParticipant, assertCapacity } from '../participants/participants';
 import type { UserCall } from '../shared/callable';
 import { getInvites } from '../shared/collections';
 import { logFailure } from '../shared/logging';
-import { deliverInvite } from './deliverInvite';
 
 interface StoredInvites {
   meeting: Meeting;

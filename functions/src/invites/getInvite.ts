@@ -1,3 +1,4 @@
+import { readOwnInvite } from './inviteLookup';
 import type { Invitation } from '../../../domain/invite';
 import { isMeetingOpen, type Meeting } from '../../../domain/meeting';
 import { getRemainingCapacity, isAttending, type Participant } from '../../../domain/participant';
@@ -6,7 +7,6 @@ import { readMeeting } from '../meetings/meetingRecord';
 import type { UserCall } from '../shared/callable';
 import { getParticipants } from '../shared/collections';
 import { readDocuments } from '../shared/database';
-import { readOwnInvite } from './inviteLookup';
 
 function getInvitationStatus(
   meeting: Meeting,

@@ -1,5 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { deliverInvite } from './deliverInvite';
+import { getParticipantInvite } from './inviteLookup';
 import { RefusalError } from '../../../domain/errors';
 import { MINUTE_MS } from '../../../domain/time';
 import { assertOpen, assertOrganizer } from '../meetings/access';
@@ -7,8 +9,6 @@ import { changeMeeting } from '../meetings/meetingRecord';
 import type { UserCall } from '../shared/callable';
 import { getInvites } from '../shared/collections';
 import { updateDocument } from '../shared/database';
-import { deliverInvite } from './deliverInvite';
-import { getParticipantInvite } from './inviteLookup';
 
 /** A second call within this time is taken as a retry of the first. */
 const RETRY_WINDOW_MS = MINUTE_MS;

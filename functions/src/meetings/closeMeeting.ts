@@ -1,5 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { writeMeetingChanges, type MeetingRecord } from './meetingRecord';
+import { notifyGuests } from './notifyGuests';
 import { createNotification } from '../../../domain/notification';
 import { createCancellationSms } from '../../../domain/smsText';
 import { removeInvitedMeeting } from '../accounts/users';
@@ -9,8 +11,6 @@ import { getUsers } from '../shared/collections';
 import type { ServerContext } from '../shared/context';
 import { processInPages } from '../shared/paging';
 import { deletePosition } from '../sharing/shares';
-import { writeMeetingChanges, type MeetingRecord } from './meetingRecord';
-import { notifyGuests } from './notifyGuests';
 
 /** Closes the meeting and purges every position. Pass the result to `announceClosure`. */
 export function closeMeeting(

@@ -1,3 +1,4 @@
+import { getLifetime } from './getLifetime';
 import { RefusalError } from '../../../domain/errors';
 import type { Meeting } from '../../../domain/meeting';
 import { findScheduleRefusal } from '../../../domain/schedule';
@@ -6,7 +7,6 @@ import { addParticipant, getJoinedFields } from '../participants/participants';
 import type { UserCall } from '../shared/callable';
 import { getMeetings } from '../shared/collections';
 import { readDocument, runTransaction } from '../shared/database';
-import { getLifetime } from './getLifetime';
 
 export async function createMeeting(call: UserCall<'createMeeting'>): Promise<void> {
   const { context, user, now } = call;

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { createNotJoinedRefusal } from './access';
 import type { Invite } from '../../../domain/invite';
 import type { Meeting } from '../../../domain/meeting';
 import type { Participant } from '../../../domain/participant';
@@ -11,7 +12,6 @@ import {
   updateDocument,
   type Changes,
 } from '../shared/database';
-import { createNotJoinedRefusal } from './access';
 
 export interface MeetingRecord {
   meeting: Meeting;

@@ -1,8 +1,8 @@
+import type { MeetingRecord } from './meetingRecord';
 import type { Invite } from '../../../domain/invite';
 import { isAttending } from '../../../domain/participant';
 import type { User } from '../../../domain/user';
 import { findUserByPhone } from '../accounts/users';
-import type { MeetingRecord } from './meetingRecord';
 
 interface Guest {
   invite: Invite;

@@ -1,11 +1,11 @@
-import { RefusalError } from '../../../domain/errors';
-import { createActivationNotification } from '../../../domain/notification';
-import { notifyUsers } from '../messaging/delivery';
-import type { UserCall } from '../shared/callable';
 import { assertActive, assertOpen, assertOrganizer } from './access';
 import { announceClosure, closeMeeting } from './closeMeeting';
 import { getLifetime } from './getLifetime';
 import { changeMeeting, writeMeetingChanges } from './meetingRecord';
+import { RefusalError } from '../../../domain/errors';
+import { createActivationNotification } from '../../../domain/notification';
+import { notifyUsers } from '../messaging/delivery';
+import type { UserCall } from '../shared/callable';
 
 export async function startMeeting(call: UserCall<'startMeeting'>): Promise<void> {
   const { context, user, input, now } = call;

@@ -1,3 +1,7 @@
+import { assertOpen, assertOrganizer } from './access';
+import { getLifetime } from './getLifetime';
+import { changeMeeting, writeMeetingChanges, type MeetingRecord } from './meetingRecord';
+import { notifyGuests } from './notifyGuests';
 import type { Meeting } from '../../../domain/meeting';
 import { createActivationNotification, createNotification } from '../../../domain/notification';
 import { isSamePlace } from '../../../domain/place';
@@ -9,10 +13,6 @@ import type { UserCall } from '../shared/callable';
 import { getEtas } from '../shared/collections';
 import type { ServerContext } from '../shared/context';
 import { refreshEtaIfSharing } from '../sharing/refreshEta';
-import { assertOpen, assertOrganizer } from './access';
-import { getLifetime } from './getLifetime';
-import { notifyGuests } from './notifyGuests';
-import { changeMeeting, writeMeetingChanges, type MeetingRecord } from './meetingRecord';
 
 async function announceEdit(
   context: ServerContext,

@@ -3,9 +3,9 @@ import { createServer, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
+import { createGatewayPushSender, createGatewaySmsSender } from './gatewaySenders';
 import { createActivationNotification } from '../../../domain/notification';
 import { createMeeting } from '../../../tests/support/fixtures';
-import { createGatewayPushSender, createGatewaySmsSender } from './gatewaySenders';
 
 const PHONE = '+12025550143';
 let server: Server;

@@ -1,3 +1,5 @@
+import { departMeeting, revokeAccess } from './departMeeting';
+import { updateParticipant } from './participants';
 import { RefusalError } from '../../../domain/errors';
 import { findUserByPhone, removeInvitedMeeting } from '../accounts/users';
 import { getParticipantInvite } from '../invites/inviteLookup';
@@ -7,8 +9,6 @@ import { changeMeeting } from '../meetings/meetingRecord';
 import type { UserCall } from '../shared/callable';
 import { getInvites, getParticipants } from '../shared/collections';
 import { updateDocument } from '../shared/database';
-import { departMeeting, revokeAccess } from './departMeeting';
-import { updateParticipant } from './participants';
 
 export async function leaveMeeting(call: UserCall<'leaveMeeting'>): Promise<void> {
   const { context, user, input, now } = call;

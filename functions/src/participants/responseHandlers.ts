@@ -1,5 +1,11 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import {
+  assertCapacity,
+  changeParticipant,
+  getJoinedFields,
+  updateParticipant,
+} from './participants';
 import { RefusalError } from '../../../domain/errors';
 import { isAttending, type Participant } from '../../../domain/participant';
 import type { User } from '../../../domain/user';
@@ -10,12 +16,6 @@ import { changeMeeting } from '../meetings/meetingRecord';
 import type { UserCall } from '../shared/callable';
 import { getMeetings } from '../shared/collections';
 import { updateDocument } from '../shared/database';
-import {
-  assertCapacity,
-  changeParticipant,
-  getJoinedFields,
-  updateParticipant,
-} from './participants';
 
 function writeJoin(transaction: Transaction, participant: Participant, user: User): void {
   updateParticipant(transaction, participant, { ...getJoinedFields(user), isPaused: false });

@@ -5,8 +5,8 @@ import fc from 'fast-check';
 
 import { loadRouter, type Router } from './router';
 import { travelModeSchema } from '../../../domain/eta';
-import { ROUTE_POLYLINE_PRECISION, type Route } from '../../../domain/route';
 import { getDistanceM } from '../../../domain/geo';
+import { ROUTE_POLYLINE_PRECISION, type Route } from '../../../domain/route';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
 import { readPlaceData } from '../places/placeData';
 

@@ -7,8 +7,8 @@ import { z } from 'zod';
 import { createValhallaConfig, ROUTING_DIRECTORY_NAME } from './valhallaConfig';
 import { RefusalError } from '../../../domain/errors';
 import type { TravelMode } from '../../../domain/eta';
-import type { Route } from '../../../domain/route';
 import { pickCoordinates, type Coordinates } from '../../../domain/geo';
+import type { Route } from '../../../domain/route';
 
 export interface Router {
   /** Rejects with `route-unavailable` when a point is off the road network or no route exists. */

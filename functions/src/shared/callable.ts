@@ -7,6 +7,10 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 
+import { getUsers } from './collections';
+import type { ServerContext } from './context';
+import { readDocument } from './database';
+import { logFailure } from './logging';
 import {
   callableSchemas,
   type CallableInput,
@@ -16,10 +20,6 @@ import {
 import { parseInput, RefusalError, type RefusalReason } from '../../../domain/errors';
 import type { User } from '../../../domain/user';
 import { getClientAddress } from '../limits/clientAddress';
-import { getUsers } from './collections';
-import type { ServerContext } from './context';
-import { readDocument } from './database';
-import { logFailure } from './logging';
 
 interface Call<Name extends CallableName> {
   context: ServerContext;

@@ -1,6 +1,7 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { getCollection } from './database';
 import { etaSchema, type Eta } from '../../../domain/eta';
 import { storedTimeSchema } from '../../../domain/fields';
 import { fixSchema, type LocationFix } from '../../../domain/fix';
@@ -9,7 +10,6 @@ import { inviteSchema, type Invite } from '../../../domain/invite';
 import { meetingSchema, type Meeting } from '../../../domain/meeting';
 import { participantSchema, type Participant } from '../../../domain/participant';
 import { userSchema, type User } from '../../../domain/user';
-import { getCollection } from './database';
 
 const verificationCodeSchema = z.object({
   codeHash: z.string(),

@@ -1,6 +1,6 @@
+import type { ServerContext } from './context';
 import { loadPlaceIndex, type PlaceIndex } from '../places/placeIndex';
 import { loadRouter, type Router } from '../routing/router';
-import type { ServerContext } from './context';
 
 /** Loads each part on first use, so that only the functions that need it pay for it. */
 export function createRegionLoaders(

@@ -1,3 +1,4 @@
+import { readJourney, refreshEta, refreshEtaIfSharing } from './refreshEta';
 import type { CallableOutput } from '../../../domain/callables';
 import { pickCoordinates } from '../../../domain/geo';
 import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
@@ -10,7 +11,6 @@ import {
 } from '../participants/participants';
 import type { UserCall } from '../shared/callable';
 import { getEtas } from '../shared/collections';
-import { readJourney, refreshEta, refreshEtaIfSharing } from './refreshEta';
 
 export async function computeEta(
   call: UserCall<'computeEta'>,

@@ -1,12 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '../../../domain/errors';
-import type { Route } from '../../../domain/route';
 import { isFixStale, isWithinArrivalRadius, type LocationFix } from '../../../domain/fix';
 import type { Meeting } from '../../../domain/meeting';
 import { createNotification } from '../../../domain/notification';
 import { getParticipantName, hasArrivedAt, type Participant } from '../../../domain/participant';
 import { isSamePlace } from '../../../domain/place';
+import type { Route } from '../../../domain/route';
 import { assertActive } from '../meetings/access';
 import { readMeeting } from '../meetings/meetingRecord';
 import { notifyUsers } from '../messaging/delivery';

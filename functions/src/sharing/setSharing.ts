@@ -1,3 +1,4 @@
+import { replaceShare } from './shares';
 import { SECOND_MS } from '../../../domain/time';
 import { assertJoined, assertOpen } from '../meetings/access';
 import {
@@ -6,7 +7,6 @@ import {
   updateParticipant,
 } from '../participants/participants';
 import type { UserCall } from '../shared/callable';
-import { replaceShare } from './shares';
 
 /** Bounds how long a `changedAt` from a fast clock can outrank later calls. */
 const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
