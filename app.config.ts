@@ -5,6 +5,7 @@ import { withInfoPlist } from 'expo/config-plugins';
 
 import { BRAND_COLORS } from './domain/brand';
 import { APP_SCHEME, INVITE_PATH_PREFIX } from './domain/inviteLink';
+import { ANDROID_CHANNEL_ID } from './domain/notification';
 import { version } from './package.json';
 
 // Expo loads these from .env; see .env.example.
@@ -94,7 +95,7 @@ const config: ExpoConfig = {
       {
         icon: './assets/notification-icon.png',
         color: BRAND_COLORS.action,
-        defaultChannel: 'meetings',
+        defaultChannel: ANDROID_CHANNEL_ID,
       },
     ],
     [

@@ -1,5 +1,7 @@
 import { getMeetingName, type Meeting } from './meeting';
 
+export const ANDROID_CHANNEL_ID = 'meetings';
+
 export interface NotificationPayload {
   kind: 'invited' | 'active' | 'changed' | 'cancelled' | 'arrived' | 'leave';
   /** A phone replaces a displayed notification, local or pushed, that has the same id. */

@@ -76,8 +76,8 @@ export class MarkerLayer {
       marker: glide.marker,
       ...this.projectPoint(interpolatePosition(glide, now)),
     }));
-    const groups = groupMarkers(projectedMarkers, pinPoint);
-    const labels = layOutLabels(groups, this.scene?.focusedMarkerId);
+    const groups = groupMarkers(projectedMarkers, pinPoint, this.scene?.focusedMarkerId);
+    const labels = layOutLabels(groups);
 
     const unusedKeys = new Set(this.elementByGroupKey.keys());
     for (const [index, group] of groups.entries()) {

@@ -44,7 +44,7 @@ function createAvatars(markers: MapMarker[]): HTMLElement[] {
 /** Called on every frame, so the children are replaced only when their content changes. */
 export function renderGroup(
   element: HTMLElement,
-  { markers, isAtPin }: MarkerGroup,
+  { markers, isAtPin, isFocused }: MarkerGroup,
   label: MarkerLabel | undefined,
 ): void {
   const soleMarker = markers.length === 1 && !isAtPin ? markers[0] : undefined;
@@ -53,12 +53,20 @@ export function renderGroup(
 
   const description = markers.map(describeMarker).join(', ');
   const appearances = markers.map(({ initials, color, state }) => [initials, color, state]);
-  const contentKey = JSON.stringify([description, appearances, isAtPin, hasHeading, label]);
+  const contentKey = JSON.stringify([
+    description,
+    appearances,
+    isAtPin,
+    isFocused,
+    hasHeading,
+    label,
+  ]);
   if (element.dataset.contentKey === contentKey) return;
   element.dataset.contentKey = contentKey;
 
   element.ariaLabel = description;
   element.className = `marker ${isAtPin ? 'at-pin' : soleMarker ? 'single' : 'group'}`;
+  if (isFocused) element.classList.add('focused');
   element.style.setProperty('--pointer', soleMarker?.color ?? null);
   element.replaceChildren(...createAvatars(markers));
   if (hasHeading) element.prepend(createSpan('pointer'));

@@ -34,10 +34,14 @@ test('a group is labelled with its first name and the remaining count', () => {
   expect(layOutLabels(groups)).toEqual([{ text: 'Ana +1', side: 'below' }]);
 });
 
-test('a group is labelled with its focused marker', () => {
-  const groups = groupMarkers([createMarker('Ana', 0, 0), createMarker('Leo', 0, 0)], undefined);
+test('the focused marker stays at its own position', () => {
+  const groups = groupMarkers(
+    [createMarker('Ana', 0, 0), createMarker('Leo', 9, 0)],
+    undefined,
+    'Leo',
+  );
 
-  expect(layOutLabels(groups, 'Leo')[0]?.text).toBe('Leo · 5 min');
+  expect(groups).toMatchObject([{ x: 9, markers: [{ id: 'Leo' }] }, { x: 0 }]);
 });
 
 test('a label moves above its marker when it would cover another', () => {

@@ -26,6 +26,7 @@ export interface MarkerGroup extends Point {
   markers: MapMarker[];
   /** The markers overlap the pin, so they are drawn as badges on it. */
   isAtPin: boolean;
+  isFocused?: boolean;
 }
 
 export interface MarkerLabel {
@@ -82,21 +83,34 @@ function insertGroup(groups: MarkerGroup[], group: MarkerGroup): MarkerGroup[] {
   return insertGroup(otherGroups, mergeGroups(overlapped, group));
 }
 
-/** Merges markers until none overlap. With a pin, one group is the pin's and may be empty. */
-export function groupMarkers(markers: ProjectedMarker[], pin: Point | undefined): MarkerGroup[] {
+/**
+ * Merges markers until none overlap. With a pin, one group is the pin's and may be empty. The
+ * focused marker is never merged, and its group comes first.
+ */
+export function groupMarkers(
+  markers: ProjectedMarker[],
+  pin: Point | undefined,
+  focusedMarkerId?: string,
+): MarkerGroup[] {
   const pinGroups = pin ? [{ x: pin.x, y: pin.y, markers: [], isAtPin: true }] : [];
-  return markers
-    .map(({ x, y, marker }) => ({ x, y, markers: [marker], isAtPin: false }))
-    .reduce<MarkerGroup[]>(insertGroup, pinGroups);
+  const groups = markers.map(({ x, y, marker }) => ({
+    x,
+    y,
+    markers: [marker],
+    isAtPin: false,
+    isFocused: marker.id === focusedMarkerId,
+  }));
+  return [
+    ...groups.filter((group) => group.isFocused),
+    ...groups.filter((group) => !group.isFocused).reduce<MarkerGroup[]>(insertGroup, pinGroups),
+  ];
 }
 
 export function describeMarker({ name, detail }: MapMarker): string {
   return detail ? `${name} · ${detail}` : name;
 }
 
-function getLabelText(group: MarkerGroup, focusedMarkerId?: string): string | undefined {
-  const focusedMarker = group.markers.find(({ id }) => id === focusedMarkerId);
-  if (focusedMarker) return describeMarker(focusedMarker);
+function getLabelText(group: MarkerGroup): string | undefined {
   const [first, ...others] = group.markers.filter(
     ({ state }) => !group.isAtPin || state !== 'arrived',
   );
@@ -104,14 +118,11 @@ function getLabelText(group: MarkerGroup, focusedMarkerId?: string): string | un
   return others.length > 0 ? `${first.name} +${others.length}` : describeMarker(first);
 }
 
-/** Returns each group's label on a side where it covers nothing; with no such side, it has none. */
-export function layOutLabels(
-  groups: MarkerGroup[],
-  focusedMarkerId?: string,
-): (MarkerLabel | undefined)[] {
+/** Returns each group's label on a side where it covers nothing; only a focused one may overlap. */
+export function layOutLabels(groups: MarkerGroup[]): (MarkerLabel | undefined)[] {
   const occupiedBoxes = groups.map(getGroupBox);
   return groups.map((group) => {
-    const text = getLabelText(group, focusedMarkerId);
+    const text = getLabelText(group);
     if (!text) return undefined;
     const groupBox = getGroupBox(group);
     const offsetY = groupBox.height / 2 + LABEL_GAP_PX + LABEL_HEIGHT_PX / 2;
@@ -124,6 +135,6 @@ export function layOutLabels(
       occupiedBoxes.push(labelBox);
       return { text, side };
     }
-    return undefined;
+    return group.isFocused ? { text, side: 'below' } : undefined;
   });
 }

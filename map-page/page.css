@@ -52,6 +52,10 @@ svg {
   transform: var(--position) translate(-50%, -50%);
 }
 
+.focused {
+  z-index: 1;
+}
+
 .avatar {
   position: relative;
   display: grid;

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
-import { useLiveQuery } from '../backend/hooks';
-import { PendingState } from '../components/PendingState';
-import { useServices } from '../ServicesContext';
-import { SignInLayout } from './components/SignInLayout';
 import { NameEntryScreen } from './NameEntryScreen';
 import { UserContext } from './UserContext';
+import { useLiveQuery } from '../backend/hooks';
+import { ArtworkScreen } from '../components/ArtworkScreen';
+import { PendingState } from '../components/PendingState';
+import { useServices } from '../ServicesContext';
 
 /** Renders its children once the user's profile is loaded and has a name. */
 export function AccountGate({
@@ -28,8 +28,8 @@ export function AccountGate({
   if (namedUser) return <UserContext value={namedUser}>{children}</UserContext>;
   if (user) return <NameEntryScreen avatarColor={user.avatarColor} />;
   return (
-    <SignInLayout>
+    <ArtworkScreen>
       <PendingState subject="your profile" error={error} onRetry={retryQuery} />
-    </SignInLayout>
+    </ArtworkScreen>
   );
 }

@@ -86,5 +86,5 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  recipient: { alignItems: 'center', gap: 4, marginVertical: 12 },
+  recipient: { alignItems: 'center', gap: 2 },
 });

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { useProfileForm } from './useProfileForm';
+import { ArtworkScreen } from '../components/ArtworkScreen';
 import { Avatar } from '../components/Avatar';
 import { Button } from '../components/Button';
 import { TextField } from '../components/TextField';
-import { SignInLayout } from './components/SignInLayout';
-import { useProfileForm } from './useProfileForm';
 
 export function NameEntryScreen({ avatarColor }: { avatarColor: string }): ReactNode {
   const form = useProfileForm({ displayName: '', avatarColor });
   return (
-    <SignInLayout
+    <ArtworkScreen
       title="What’s your name?"
       message="It’s how friends will find you on the map."
       footer={<Button label="Continue" isBusy={form.isSaving} onPress={form.saveProfile} />}
@@ -26,6 +26,6 @@ export function NameEntryScreen({ avatarColor }: { avatarColor: string }): React
         errorText={form.errorText}
         leading={<Avatar name={form.values.displayName} color={avatarColor} size={32} />}
       />
-    </SignInLayout>
+    </ArtworkScreen>
   );
 }

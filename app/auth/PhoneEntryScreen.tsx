@@ -2,10 +2,13 @@ import { useLocales } from 'expo-localization';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import { useState, type ReactNode } from 'react';
 
+import { getCountry } from './countries';
+import { createPhoneMask, getTypedCountry } from './phoneMask';
 import { hasRefusalReason } from '../../domain/errors';
 import { normalizePhoneNumber } from '../../domain/phoneNumber';
 import { useCallable } from '../backend/hooks';
 import { AppText } from '../components/AppText';
+import { ArtworkScreen } from '../components/ArtworkScreen';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/layout';
@@ -13,9 +16,6 @@ import { TextField } from '../components/TextField';
 import { Touchable } from '../components/Touchable';
 import { getErrorText, getReasonText } from '../errors/getErrorText';
 import type { ScreenProps } from '../navigation/routes';
-import { SignInLayout } from './components/SignInLayout';
-import { getCountry } from './countries';
-import { createPhoneMask, getTypedCountry } from './phoneMask';
 
 interface PhoneEntryScreenProps extends ScreenProps<'PhoneEntry'> {
   isInvited: boolean;
@@ -47,7 +47,7 @@ export function PhoneEntryScreen(props: PhoneEntryScreenProps): ReactNode {
   }
 
   return (
-    <SignInLayout
+    <ArtworkScreen
       title={isInvited ? 'You’re invited' : 'See when everyone will be here'}
       message={
         isInvited
@@ -91,6 +91,6 @@ export function PhoneEntryScreen(props: PhoneEntryScreenProps): ReactNode {
         isCompact
         onPress={() => navigation.navigate('Privacy')}
       />
-    </SignInLayout>
+    </ArtworkScreen>
   );
 }

@@ -74,7 +74,11 @@ export function FormScreen({ title, headerAction, footer, children }: FormScreen
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       <Row gap={0} style={[styles.header, styles.formHeader, { paddingTop: insets.top + 8 }]}>
         <IconButton label="Back" icon="chevron-back" color="onFill" onPress={navigation.goBack} />
         <Fill style={!headerAction && styles.formTitle}>

@@ -36,11 +36,11 @@ export function SummaryCard({ icon, title, detail, footer, onPress }: SummaryCar
           <Icon name="chevron-forward" size={20} />
         </Row>
         {footer && (
-          <Row gap={8} style={styles.footer}>
+          <Row gap={4} isWrapping style={styles.footer}>
             <AvatarStack people={footer.people} />
-            <Fill>
-              <AppText variant="secondary">{footer.text}</AppText>
-            </Fill>
+            <AppText variant="secondary" style={styles.footerText}>
+              {footer.text}
+            </AppText>
             {footer.badge && <Badge {...footer.badge} />}
           </Row>
         )}
@@ -52,5 +52,6 @@ export function SummaryCard({ icon, title, detail, footer, onPress }: SummaryCar
 const styles = StyleSheet.create({
   content: { padding: CARD_PADDING, gap: 10 },
   text: { gap: 2 },
-  footer: { minHeight: 31 },
+  footer: { minHeight: 31, rowGap: 6 },
+  footerText: { flexGrow: 1 },
 });

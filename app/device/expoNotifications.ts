@@ -4,14 +4,13 @@ import { z } from 'zod';
 import type { NotificationService } from './device';
 import { toPermissionState } from './permission';
 import { idSchema } from '../../domain/fields';
-
-const CHANNEL_ID = 'meetings';
+import { ANDROID_CHANNEL_ID } from '../../domain/notification';
 
 const notificationDataSchema = z.object({ meetingId: idSchema });
 
 /** Android shows its permission prompt only once a channel exists. iOS ignores channels. */
 async function ensureChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Meetings',
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -44,7 +43,7 @@ export const expoNotifications: NotificationService = {
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: triggerAt,
-          channelId: CHANNEL_ID,
+          channelId: ANDROID_CHANNEL_ID,
         },
       });
     }

@@ -38,7 +38,7 @@ function getActiveTitle(rows: ParticipantRow[], startAt: number, formatter: Form
     case 'some-arrived':
       return `Waiting for ${formatPeopleCount(rows.length - arrival.arrivedCount)}`;
     case 'unknown':
-      return 'No arrival times yet';
+      return 'Waiting for arrival times';
   }
 }
 

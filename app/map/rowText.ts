@@ -35,11 +35,16 @@ export function getArrivalText(row: ParticipantRow, formatter: Formatter): Arriv
 }
 
 /** The line under the name, without the age of the fix. */
-export function getDetailText(row: ParticipantRow, { formatDistance }: Formatter): string {
+export function getDetailText(
+  row: ParticipantRow,
+  { formatDistance, formatTime }: Formatter,
+): string {
+  const { arrivedAt } = row.participant;
   if (row.distanceM !== undefined) {
     return `${formatDistance(row.distanceM)}${row.estimate?.isCurrent ? '' : ' away'}`;
   }
+  if (row.status === 'left' && arrivedAt) return `Arrived at ${formatTime(arrivedAt)}`;
   if (row.isOrganizer) return 'Organizer';
   if (row.isSmsUnsent) return 'Text not sent. Tap to resend.';
-  return row.status === 'invited' ? 'No answer yet' : '';
+  return row.status === 'invited' ? 'No answer' : '';
 }

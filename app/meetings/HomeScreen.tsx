@@ -5,6 +5,7 @@ import { SectionList, View } from 'react-native';
 import { getHomeSections, isInvitation } from './homeSections';
 import { hasRefusalReason } from '../../domain/errors';
 import { useCurrentUser } from '../auth/UserContext';
+import { useIsOnline } from '../backend/hooks';
 import { Banner } from '../components/Banner';
 import { SectionTitle } from '../components/Card';
 import { PendingState } from '../components/PendingState';
@@ -19,6 +20,7 @@ import { SharingBar } from '../sharing/components/SharingBar';
 export function HomeScreen(): ReactNode {
   const navigation = useStackNavigation();
   const now = useStatusTime();
+  const isOnline = useIsOnline();
   const { documents: meetings, error, retryQuery } = useMeetings();
   const getQueryOptions = useInvitationQueryOptions();
   const invitationQueries = useQueries({
@@ -27,7 +29,8 @@ export function HomeScreen(): ReactNode {
 
   const invitations = invitationQueries.flatMap((query) => query.data ?? []);
   const failedQueries = invitationQueries.filter(
-    (query) => !query.data && hasRefusalReason(query.error, 'unreachable', 'server-error'),
+    (query) =>
+      !query.data && (!isOnline || hasRefusalReason(query.error, 'unreachable', 'server-error')),
   );
   const isLoaded = meetings !== undefined && !invitationQueries.some((query) => query.isLoading);
   const sections = getHomeSections(meetings ?? [], invitations, now);

@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { useCurrentUser } from '../auth/UserContext';
 import { useIsForeground, useIsOnline } from '../backend/hooks';
+import type { PermissionState } from '../device/permission';
 import { useRetainedMeetings } from '../meetings/hooks/useMeetings';
 import { useServices } from '../ServicesContext';
 import { getReminders } from './reminders';
@@ -48,8 +49,20 @@ function useReminders(isPermitted: boolean): void {
   }, [meetings, estimates, isPermitted, clock, replaceReminders]);
 }
 
+/** Android drops the tracking notification of a service that started without the permission. */
+function useTrackingNotification(permission: PermissionState | undefined): void {
+  const { tracker } = useServices();
+  const previousPermission = useRef<PermissionState>(undefined);
+  useEffect(() => {
+    if (permission === 'granted' && previousPermission.current) void tracker.restartTracking();
+    previousPermission.current = permission;
+  }, [permission, tracker]);
+}
+
 export function useNotificationSync(): void {
-  const isPermitted = useNotificationPermission().permission === 'granted';
+  const { permission } = useNotificationPermission();
+  const isPermitted = permission === 'granted';
+  useTrackingNotification(permission);
   usePushRegistration(isPermitted);
   useReminders(isPermitted);
 }

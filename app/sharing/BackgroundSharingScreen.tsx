@@ -2,12 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getMeetingName } from '../../domain/meeting';
-import { AppText } from '../components/AppText';
+import { ArtworkScreen } from '../components/ArtworkScreen';
 import { Button } from '../components/Button';
 import { ListCard } from '../components/Card';
 import { ListRow } from '../components/ListRow';
-import { FormScreen, ScrollBody } from '../components/Screen';
-import { EmptyState } from '../components/states';
 import { useFormatter } from '../locale/FormatterContext';
 import { useMeeting, useStatusTime } from '../meetings/hooks/useMeetings';
 import type { ScreenProps } from '../navigation/routes';
@@ -23,13 +21,11 @@ export function BackgroundSharingScreen(props: ScreenProps<'BackgroundSharing'>)
   });
 
   return (
-    <FormScreen
-      title="You’re sharing"
+    <ArtworkScreen
+      title="Put your phone away"
+      message="Allow background location to keep sharing while Nearly is closed."
       footer={
         <>
-          <AppText variant="secondary" isCentered>
-            Next, allow location in the background.
-          </AppText>
           <Button
             label="Continue"
             isBusy={request.isPending}
@@ -39,28 +35,21 @@ export function BackgroundSharingScreen(props: ScreenProps<'BackgroundSharing'>)
         </>
       }
     >
-      <ScrollBody>
-        {meeting && (
-          <ListCard>
-            <ListRow icon="navigate" title="What" detail="Your latest position and arrival time" />
-            <ListRow
-              icon="people"
-              title="With whom"
-              detail={`Only people who joined ${getMeetingName(meeting)}`}
-            />
-            <ListRow
-              icon="time"
-              title="Until when"
-              detail={`${formatMoment(meeting.expiresAt, now)} at the latest, or until you pause`}
-            />
-          </ListCard>
-        )}
-        <EmptyState
-          icon="phone-portrait"
-          title="Put your phone away"
-          message="Nearly keeps your arrival time current, even when the app is closed."
-        />
-      </ScrollBody>
-    </FormScreen>
+      {meeting && (
+        <ListCard>
+          <ListRow icon="navigate" title="What" detail="Your latest position and arrival time" />
+          <ListRow
+            icon="people"
+            title="With whom"
+            detail={`Only people who joined ${getMeetingName(meeting)}`}
+          />
+          <ListRow
+            icon="time"
+            title="Until when"
+            detail={`${formatMoment(meeting.expiresAt, now)} at the latest, or until you pause`}
+          />
+        </ListCard>
+      )}
+    </ArtworkScreen>
   );
 }

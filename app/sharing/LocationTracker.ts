@@ -22,10 +22,11 @@ export class LocationTracker {
   readonly store = createStore<TrackerState>(() => ({ isTracking: false, signal: 'good' }));
   readonly reconcileTracking = coalesceCalls(() => this.applyDesiredState());
 
-  // Zero after a process restart, so that a registration left by the last process is restarted.
   private lastActivityAt = 0;
   private lastAccurateAt = 0;
   private hasPositionSinceStart = true;
+  // A registration left by the previous process may have lost its foreground service.
+  private isRestartDue = true;
 
   constructor(
     private readonly location: LocationService,
@@ -41,6 +42,13 @@ export class LocationTracker {
   async requestPermission(): Promise<void> {
     await this.location.requestPermission();
     await this.refreshAccess();
+  }
+
+  /** Takes effect now, or on the next return to the foreground. */
+  restartTracking(): Promise<void> {
+    this.isRestartDue = true;
+    this.hasPositionSinceStart = true;
+    return this.reconcileTracking();
   }
 
   observePositions(positions: Position[]): void {
@@ -66,7 +74,11 @@ export class LocationTracker {
         if (isRegistered) await this.location.stopTracking();
         this.hasPositionSinceStart = true;
         this.store.setState({ isTracking: false, signal: 'good' });
-      } else if (isForeground && access === 'granted' && (!isRegistered || isSilent)) {
+      } else if (
+        isForeground &&
+        access === 'granted' &&
+        (!isRegistered || isSilent || this.isRestartDue)
+      ) {
         if (isRegistered) await this.location.stopTracking();
         await this.startTracking();
       } else {
@@ -79,11 +91,14 @@ export class LocationTracker {
   }
 
   private async startTracking(): Promise<void> {
-    this.store.setState({ signal: this.hasPositionSinceStart ? 'good' : 'silent' });
+    await this.location.startTracking();
+    this.store.setState({
+      isTracking: true,
+      signal: this.hasPositionSinceStart ? 'good' : 'silent',
+    });
+    this.isRestartDue = false;
     this.hasPositionSinceStart = false;
     this.lastActivityAt = Date.now();
     this.lastAccurateAt = Date.now();
-    await this.location.startTracking();
-    this.store.setState({ isTracking: true });
   }
 }

@@ -95,6 +95,18 @@ test('refused notifications show a banner that leads to the settings', async () 
   expect(phone.systemCalls).toEqual(['open app settings']);
 });
 
+test('allowing notifications while sharing restarts tracking, so that its notification shows', async () => {
+  const phone = createMeetingPhone();
+  phone.permissions.notifications = 'blocked';
+  await shareFromMap(phone);
+  await runAndSettle(() => phone.setStatus({ isForeground: false }));
+  phone.permissions.notifications = 'granted';
+
+  await runAndSettle(() => phone.setStatus({ isForeground: true }));
+
+  expect(phone.systemCalls).toEqual(['start tracking', 'start tracking']);
+});
+
 describe('background permission', () => {
   function shareWithoutBackgroundPermission(meeting = createMeeting()) {
     const phone = createMeetingPhone(meeting);

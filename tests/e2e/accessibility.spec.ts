@@ -9,7 +9,8 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 for (const [tourName, runTour] of Object.entries(TOURS)) {
   test(`axe finds no serious violation: ${tourName}`, async ({ openPhone }) => {
     test.slow();
-    await runTour(openPhone, async ({ page }, stateName) => {
+    await runTour(openPhone, async (phone, stateName) => {
+      const { page } = phone;
       await page.evaluate(() =>
         document
           .getAnimations()
@@ -18,7 +19,7 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
           ),
       );
       for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
+        await phone.setAppearance(colorScheme);
         const { violations } = await new AxeBuilder({ page }).analyze();
         const seriousViolations = violations
           .filter(({ impact }) => impact === 'serious' || impact === 'critical')

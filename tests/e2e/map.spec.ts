@@ -59,6 +59,16 @@ test('the camera uses the area that a lowered sheet uncovers', async ({ openPhon
   await expect.poll(() => phone.measureFitPadding()).toBe(60);
 });
 
+test('the sheet keeps its height across a visit to another screen', async ({ openPhone }) => {
+  const { phone } = await watchAna(openPhone);
+  const sheet = phone.page.getByTestId('sheet');
+  const sheetBox = await sheet.boundingBox();
+
+  await phone.tapControls('Meeting options', 'Invite people', 'Invite later', 'Directions');
+
+  expect((await sheet.boundingBox())?.y).toBe(sheetBox?.y);
+});
+
 test('a marker glides to its next fix and points along its heading', async ({ openPhone }) => {
   const { phone, ana } = await watchAna(openPhone);
   const positions = await phone.getMarker(/Ana/).evaluateHandle((marker: HTMLElement) => {
@@ -84,7 +94,7 @@ test('20 people at one point stay tappable', async ({ openPhone }) => {
   await phone.getMarker().click();
   await phone.tapControls('Guest7, Sharing');
 
-  await expect(phone.getMarker()).toContainText(/Guest7 · \d+ min/);
+  await expect(phone.getMarker(/^Guest7/)).toContainText(/Guest7 · \d+ min/);
 });
 
 test('tapping a marker sends its route to the map', async ({ openPhone }) => {

@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { createTemporaryCopy, REPOSITORY_ROOT, runCommand } from './commands';
 import { callableSchemas } from '../../domain/callables';
 import { getBundleOptions } from '../../functions/bundleOptions';
 import { SERVER_ENVIRONMENT } from '../support/productionSettings';
-import { createTemporaryCopy, REPOSITORY_ROOT, runCommand } from './commands';
 
 const directory = path.join(
   createTemporaryCopy(['functions/package.json', 'functions/dist']),

@@ -30,13 +30,14 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 for (const [tourName, runTour] of Object.entries(TOURS)) {
   test(tourName, async ({ openPhone }) => {
     mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-    await runTour(openPhone, async ({ page }, stateName) => {
+    await runTour(openPhone, async (phone, stateName) => {
+      const { page } = phone;
       const session = await page.context().newCDPSession(page);
       for (const [sizeName, { viewport, insets }] of Object.entries(PHONE_SIZES)) {
         await page.setViewportSize(viewport);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         for (const colorScheme of ['dark', 'light'] as const) {
-          await page.emulateMedia({ colorScheme });
+          await phone.setAppearance(colorScheme);
           writeFileSync(
             `${OUTPUT_DIRECTORY}/${stateName}.${sizeName}.${colorScheme}.png`,
             await captureStableImage(page),

@@ -77,5 +77,5 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }): R
 }
 
 const styles = StyleSheet.create({
-  person: { width: 64, alignItems: 'center', gap: 2, paddingBottom: 8 },
+  person: { minWidth: 64, paddingHorizontal: 5, alignItems: 'center', gap: 2, paddingBottom: 8 },
 });

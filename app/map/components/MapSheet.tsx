@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from '../../components/Touchable';
@@ -30,7 +30,8 @@ export function useMapSheet(): MapSheetState {
   const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(HALF_INDEX);
-  const collapsedHeight = COLLAPSED_HEIGHT + insets.bottom;
+  const collapsedHeight =
+    COLLAPSED_HEIGHT * Math.min(useWindowDimensions().fontScale, 1.5) + insets.bottom;
   const halfHeight = Math.max(
     2 * COLLAPSED_HEIGHT,
     Math.min(Math.round(height / 2), height - MIN_MAP_HEIGHT),
@@ -79,26 +80,37 @@ function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactNode {
 
 export function MapSheet({ children, ...sheetProps }: MapSheetProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + 12;
+  const [hasHeight, setHasHeight] = useState(true);
+
+  // A covered screen may be laid out with no height, which would make the sheet lose its index.
   return (
-    <BottomSheet
-      {...sheetProps}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      handleComponent={SheetHandle}
-      backgroundComponent={SheetBackground}
-      // By default the whole sheet is one adjustable element, which hides its rows from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+    <View
+      onLayout={({ nativeEvent }) => setHasHeight(nativeEvent.layout.height > 0)}
+      style={[StyleSheet.absoluteFill, useStyles().container]}
     >
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
-        {children}
-      </BottomSheetScrollView>
-    </BottomSheet>
+      {hasHeight && (
+        <BottomSheet
+          {...sheetProps}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
+          // By default the whole sheet is one adjustable element, which hides its rows from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+        >
+          <BottomSheetScrollView contentContainerStyle={{ paddingBottom }}>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      )}
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: SHEET_RADIUS,
     borderTopRightRadius: SHEET_RADIUS,

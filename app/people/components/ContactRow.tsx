@@ -30,7 +30,9 @@ export function ContactRow({ contact, selection }: ContactRowProps): ReactNode {
     return <ListRow {...rowProps} detail="Already invited" />;
   }
 
-  const isChecked = selection.members.some(({ phone }) => phones.includes(phone));
+  const chosenPhone = selection.members.find(({ phone }) => phones.includes(phone))?.phone;
+  const isChecked = chosenPhone !== undefined;
+  const shownPhone = phones.length === 1 ? phones[0] : chosenPhone;
   const choices = numbers.map(({ phone, label }) => ({
     icon: 'call' as const,
     label: formatPhoneNumber(phone),
@@ -47,7 +49,7 @@ export function ContactRow({ contact, selection }: ContactRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}
-      detail={choices.length > 1 ? `${choices.length} numbers` : choices[0]?.label}
+      detail={shownPhone ? formatPhoneNumber(shownPhone) : `${phones.length} numbers`}
       isChecked={isChecked}
       onPress={toggleContact}
     />

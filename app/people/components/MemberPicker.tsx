@@ -16,7 +16,7 @@ import type { MemberSelection } from '../hooks/useMemberSelection';
 
 interface MemberPickerProps extends PropsWithChildren {
   selection: MemberSelection;
-  /** Stays visible above the search field. */
+  /** Shown above the search field, except while its room is needed for matches. */
   topField?: ReactNode;
 }
 
@@ -56,7 +56,7 @@ export function MemberPicker({ selection, topField, children }: MemberPickerProp
   return (
     <>
       <PinnedSection>
-        {topField}
+        {!isSearchingByName && topField}
         <TextField
           label={label}
           isLabelHidden

@@ -84,6 +84,13 @@ export class BrowserPhone {
     await this.page.evaluate((state) => void window.nearlyDev.simulation.setState(state), changes);
   }
 
+  async setAppearance(appearance: 'light' | 'dark') {
+    await this.page.evaluate(
+      (changes) => window.nearlyDev.services.devicePreferences.updateState(changes),
+      { appearance },
+    );
+  }
+
   readSimulation() {
     return this.page.evaluate(() => window.nearlyDev.simulation.getState());
   }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { AVATAR_COLORS } from '../../../domain/user';
-import { useTheme } from '../../theme/ThemeContext';
+import { AVATAR_COLORS } from '../../domain/user';
+import { useTheme } from '../theme/ThemeContext';
 
 const GRID_ROTATION = -14;
 const BLOCK_SIZE = 44;
@@ -22,7 +22,7 @@ const TRAVELERS = [
 ];
 
 /** Four friends following the streets to one pin. */
-export function SignInArtwork(): ReactNode {
+export function MeetupArtwork(): ReactNode {
   const { colors } = useTheme();
   const white = colors.onFill;
   return (

@@ -2,26 +2,30 @@ import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SignInArtwork } from './SignInArtwork';
-import { AppText } from '../../components/AppText';
-import { Fill } from '../../components/layout';
-import { createStylesHook } from '../../theme/ThemeContext';
+import { AppText } from './AppText';
+import { Fill } from './layout';
+import { MeetupArtwork } from './MeetupArtwork';
+import { createStylesHook } from '../theme/ThemeContext';
 
 const WORDMARK_HEIGHT = 64;
 
-interface SignInLayoutProps extends PropsWithChildren {
+interface ArtworkScreenProps extends PropsWithChildren {
   title?: string;
   message?: string;
   footer?: ReactNode;
 }
 
 /** The artwork takes the height that the form and the keyboard leave. */
-export function SignInLayout({ title, message, footer, children }: SignInLayoutProps): ReactNode {
+export function ArtworkScreen({ title, message, footer, children }: ArtworkScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const formRef = useRef<ScrollView>(null);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       <View
         style={[styles.hero, { paddingTop: insets.top, minHeight: insets.top + WORDMARK_HEIGHT }]}
       >
@@ -35,7 +39,7 @@ export function SignInLayout({ title, message, footer, children }: SignInLayoutP
           Nearly
         </AppText>
         <Fill aria-hidden>
-          <SignInArtwork />
+          <MeetupArtwork />
         </Fill>
       </View>
       <ScrollView
@@ -73,7 +77,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   wordmark: { flexShrink: 0, fontSize: 36, fontWeight: '800', lineHeight: WORDMARK_HEIGHT },
   form: { flexGrow: 0 },
-  formContent: { padding: 20, paddingBottom: 4, gap: 8 },
+  formContent: { padding: 20, paddingBottom: 8, gap: 8 },
   introduction: { gap: 4, marginBottom: 10 },
-  footer: { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 },
+  footer: { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 12, gap: 4 },
 }));
