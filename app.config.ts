@@ -113,6 +113,6 @@ const config: ExpoConfig = {
 
 // expo-task-manager adds the `fetch` background mode, which Nearly does not use.
 export default withInfoPlist(config, (modifiedConfig) => {
-  modifiedConfig.modResults.UIBackgroundModes = ['location'];
+  modifiedConfig.modResults.UIBackgroundModes = ['location', 'remote-notification'];
   return modifiedConfig;
 });

@@ -10,6 +10,7 @@ import { holdsPositions, LiveData } from './backend/LiveData';
 import { ServerClock } from './backend/ServerClock';
 import type { Device, DeviceStatus } from './device/device';
 import { ErrorReporter } from './errors/ErrorReporter';
+import { refreshRemindersAfterPush } from './notifications/reminders';
 import { LocationPublisher } from './sharing/LocationPublisher';
 import { LocationTracker } from './sharing/LocationTracker';
 import { ShareStore } from './sharing/ShareStore';
@@ -66,6 +67,7 @@ async function connectServices(services: Services): Promise<void> {
     await publisher.publishPositions(positions);
     await tracker.reconcileTracking();
   });
+  device.notifications.setPushHandler(() => refreshRemindersAfterPush(services));
   device.status.observeStatus((change) => status.setState(change));
   await services.restored;
 

@@ -60,6 +60,8 @@ export interface Backend {
   setListening(isListening: boolean): Promise<void>;
 
   fetchMeeting(meetingId: string): Promise<Meeting>;
+  /** The user's meetings that expire after `now`. */
+  fetchOpenMeetings(now: number): Promise<Meeting[]>;
   writeFix(fix: LocationFix): Promise<void>;
   updateProfile(profile: Profile): Promise<void>;
   saveGroup(groupId: string, group: GroupInput): Promise<void>;

@@ -1,12 +1,18 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import {
+  collection,
   deleteDoc,
   doc,
   getDoc,
+  getDocs,
+  orderBy,
+  query,
   serverTimestamp,
   setDoc,
   updateDoc,
+  where,
+  type DocumentSnapshot,
 } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
@@ -16,10 +22,14 @@ import type { FirebaseClients } from './firebaseClients';
 import { subscribeToQuery } from './firestoreQueries';
 import { toRefusalError } from './toRefusalError';
 import { callableSchemas, type CallableOutput } from '../../domain/callables';
-import { meetingSchema } from '../../domain/meeting';
+import { meetingSchema, type Meeting } from '../../domain/meeting';
 import { SECOND_MS } from '../../domain/time';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+
+function parseMeeting(snapshot: DocumentSnapshot): Meeting {
+  return meetingSchema.parse({ ...snapshot.data(), id: snapshot.id });
+}
 
 export function createFirebaseBackend(clients: FirebaseClients): Backend {
   const { auth, functions, firestore, liteFirestore } = clients;
@@ -75,8 +85,22 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
     },
 
     async fetchMeeting(meetingId) {
-      const snapshot = await sendRequest(() => getDoc(doc(liteFirestore, 'meetings', meetingId)));
-      return meetingSchema.parse({ ...snapshot.data(), id: meetingId });
+      return parseMeeting(
+        await sendRequest(() => getDoc(doc(liteFirestore, 'meetings', meetingId))),
+      );
+    },
+    async fetchOpenMeetings(now) {
+      const { docs: snapshots } = await sendRequest((userId) =>
+        getDocs(
+          query(
+            collection(liteFirestore, 'meetings'),
+            where('joinedUserIds', 'array-contains', userId),
+            where('expiresAt', '>', new Date(now)),
+            orderBy('expiresAt', 'desc'),
+          ),
+        ),
+      );
+      return snapshots.map(parseMeeting);
     },
     writeFix: (fix) =>
       sendRequest(() =>

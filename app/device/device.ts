@@ -58,6 +58,8 @@ export interface NotificationService {
   /** `undefined` when this build or device cannot receive pushes. */
   getPushToken(): Promise<string | undefined>;
   replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Must be called at start-up: a push may launch the app, without UI, for this handler. */
+  setPushHandler(handlePush: () => Promise<void>): void;
   /** Also reports the tap that launched the app. */
   subscribeToTaps(listener: (meetingId: string) => void): Unsubscribe;
 }

@@ -1,10 +1,13 @@
 import * as Notifications from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
 import { z } from 'zod';
 
 import type { NotificationService } from './device';
 import { toPermissionState } from './permission';
 import { idSchema } from '../../domain/fields';
 import { ANDROID_CHANNEL_ID } from '../../domain/notification';
+
+const PUSH_TASK_NAME = 'handle-push';
 
 const notificationDataSchema = z.object({ meetingId: idSchema });
 
@@ -47,6 +50,11 @@ export const expoNotifications: NotificationService = {
         },
       });
     }
+  },
+
+  setPushHandler(handlePush) {
+    defineTask(PUSH_TASK_NAME, handlePush);
+    void Notifications.registerTaskAsync(PUSH_TASK_NAME);
   },
 
   subscribeToTaps(listener) {

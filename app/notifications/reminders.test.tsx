@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { HOUR_MS } from '../../domain/time';
 import type { FakePhone } from '../../tests/support/FakePhone';
 import { createScheduledMeeting, MEETING_ID, PARK } from '../../tests/support/fixtures';
@@ -37,7 +39,7 @@ test('"When should I leave?" answers and sets a reminder', async () => {
   expect(listReminders(phone)).toEqual(['active 21:01', 'leave 21:40']);
 });
 
-test.each([
+describe.each([
   ['a new start', () => ({ startAt: Date.now() + 4 * HOUR_MS }), ['active 22:01', 'leave 22:40']],
   ['a new place', () => ({ place: PARK }), ['active 21:01']],
   [
@@ -46,12 +48,26 @@ test.each([
     ['leave 21:40'],
   ],
   ['a cancellation', () => ({ status: 'cancelled' as const }), []],
-])('reminders follow %s', async (_description, getChanges, expectedReminders) => {
-  const phone = await planDeparture();
+])('reminders follow %s', (_description, getChanges, expectedReminders) => {
+  test('while the app is open', async () => {
+    const phone = await planDeparture();
 
-  await runAndSettle(() => phone.backend.updateMeeting(MEETING_ID, getChanges()));
+    await runAndSettle(() => phone.backend.updateMeeting(MEETING_ID, getChanges()));
 
-  expect(listReminders(phone)).toEqual(expectedReminders);
+    expect(listReminders(phone)).toEqual(expectedReminders);
+  });
+
+  test('when its push wakes the closed app', async () => {
+    const phone = await planDeparture();
+    await screen.unmount();
+    phone.setStatus({ isForeground: false });
+    phone.backend.updateMeeting(MEETING_ID, getChanges());
+
+    phone.startProcess();
+    await phone.deliverPush();
+
+    expect(listReminders(phone)).toEqual(expectedReminders);
+  });
 });
 
 test('signing out cancels the reminders', async () => {

@@ -3,6 +3,8 @@ import { getMeetingStatus, isMeetingOpen, type Meeting } from '../../domain/meet
 import { createActivationNotification, createNotification } from '../../domain/notification';
 import { getSharingWindow } from '../../domain/schedule';
 import { MINUTE_MS } from '../../domain/time';
+import { applyTimeout } from '../backend/requests';
+import type { Services } from '../createServices';
 import type { Reminder } from '../device/device';
 import type { TravelEstimate } from '../storage/preferences';
 
@@ -10,7 +12,7 @@ import type { TravelEstimate } from '../storage/preferences';
 const SCHEDULER_DELAY_MS = MINUTE_MS;
 
 /** The local notifications that one meeting needs. Times are in server time. */
-export function getReminders(
+function getReminders(
   meeting: Meeting,
   estimate: TravelEstimate | undefined,
   now: number,
@@ -26,4 +28,27 @@ export function getReminders(
     if (triggerAt) reminders.push({ ...createNotification('leave', meeting, body), triggerAt });
   }
   return reminders;
+}
+
+export function scheduleReminders(
+  { accountPreferences, clock, device }: Services,
+  meetings: Meeting[],
+): Promise<void> {
+  const estimates = accountPreferences.state.travelEstimateByMeetingId;
+  return device.notifications.replaceReminders(
+    meetings
+      .flatMap((meeting) => getReminders(meeting, estimates[meeting.id], clock.getNow()))
+      .map((reminder) => ({ ...reminder, triggerAt: clock.toDeviceTime(reminder.triggerAt) })),
+  );
+}
+
+/** In the background no listener runs, so a push is the only sign of an edit or a cancellation. */
+export async function refreshRemindersAfterPush(services: Services): Promise<void> {
+  const { backend, clock, session, status } = services;
+  await services.restored;
+  if (status.getState().isForeground || session.state.isSignOutPending) return;
+  const meetings = await applyTimeout(backend.fetchOpenMeetings(clock.getNow())).catch(
+    () => undefined,
+  );
+  if (meetings) await scheduleReminders(services, meetings);
 }

@@ -2,12 +2,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
+import type { Meeting } from '../../domain/meeting';
 import { useCurrentUser } from '../auth/UserContext';
 import { useIsForeground, useIsOnline } from '../backend/hooks';
 import type { PermissionState } from '../device/permission';
 import { useRetainedMeetings } from '../meetings/hooks/useMeetings';
 import { useServices } from '../ServicesContext';
-import { getReminders } from './reminders';
+import { scheduleReminders } from './reminders';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Registers on each return to the foreground, so pushes go to the phone that was used last. */
@@ -30,23 +31,18 @@ function usePushRegistration(isPermitted: boolean): void {
 }
 
 function useReminders(isPermitted: boolean): void {
-  const { accountPreferences, clock, device } = useServices();
+  const services = useServices();
   const meetings = useRetainedMeetings();
-  const estimates = useStore(accountPreferences.store, (state) => state.travelEstimateByMeetingId);
+  const estimates = useStore(services.accountPreferences.store).travelEstimateByMeetingId;
   // The scope runs replacements in order, so an earlier one cannot overwrite a later one.
   const { mutate: replaceReminders } = useMutation({
     scope: { id: 'reminders' },
-    mutationFn: device.notifications.replaceReminders,
+    mutationFn: (currentMeetings: Meeting[]) => scheduleReminders(services, currentMeetings),
   });
 
   useEffect(() => {
-    if (!meetings || !isPermitted) return;
-    replaceReminders(
-      meetings
-        .flatMap((meeting) => getReminders(meeting, estimates[meeting.id], clock.getNow()))
-        .map((reminder) => ({ ...reminder, triggerAt: clock.toDeviceTime(reminder.triggerAt) })),
-    );
-  }, [meetings, estimates, isPermitted, clock, replaceReminders]);
+    if (meetings && isPermitted) replaceReminders(meetings);
+  }, [meetings, estimates, isPermitted, replaceReminders]);
 }
 
 /** Android drops the tracking notification of a service that started without the permission. */

@@ -103,6 +103,8 @@ export function createBrowserDevice(): Device {
       requestPermission: () => answerPrompt('notificationPermission'),
       getPushToken: async () => getState().pushToken,
       replaceReminders: async (reminders) => void setState({ reminders }),
+      // The browser receives no pushes; the dev panel lists them instead.
+      setPushHandler: () => undefined,
       subscribeToTaps: (listener) => subscribeToSystemEvent('tap-notification', listener),
     },
     generateId: randomUUID,

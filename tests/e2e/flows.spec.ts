@@ -126,6 +126,13 @@ test("every query of the organizer's screens has a declared index", async ({ ope
   expect(await findUndeclaredIndexes(PROJECT_ID)).toEqual([]);
 });
 
+test('without a listener, the client can read its open meetings', async () => {
+  const { sam, meetingId } = await setUpMeeting();
+  await sam.backend.callFunction('endMeeting', { meetingId: await organizeMeeting(sam, []) });
+
+  expect(await sam.backend.fetchOpenMeetings(Date.now())).toMatchObject([{ id: meetingId }]);
+});
+
 test.describe('offline', () => {
   async function disconnectWhileSharing(openPhone: OpenPhone) {
     const { sam, ana, meetingId } = await setUpMeeting();

@@ -35,8 +35,8 @@ describe('iOS', () => {
     });
   });
 
-  test('runs in the background only for location', () => {
-    expect(readPlist().UIBackgroundModes).toEqual(['location']);
+  test('runs in the background only for location and pushes', () => {
+    expect(readPlist().UIBackgroundModes).toEqual(['location', 'remote-notification']);
   });
 
   test('allows no cleartext traffic', () => {

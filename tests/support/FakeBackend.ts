@@ -124,6 +124,11 @@ export class FakeBackend implements Backend {
       () => this.findMeeting(meetingId) ?? throwRefusal('access-denied'),
     );
 
+  fetchOpenMeetings = (now: number) =>
+    this.sendRequest('fetchOpenMeetings', now, () =>
+      this.documents.meetings.filter((meeting) => isMeetingOpen(meeting, now)),
+    );
+
   writeFix = (fix: LocationFix) => {
     this.attemptedFixes.push(fix);
     return this.sendRequest('writeFix', fix, () => {

@@ -43,6 +43,7 @@ export class FakePhone {
   mapMessages: AppMessage[] = [];
 
   deliverPositions!: (positions: Position[]) => Promise<void>;
+  deliverPush!: () => Promise<void>;
   openUrl!: (url: string) => void;
   tapNotification!: (meetingId: string) => void;
   sendFromMap!: (message: PageMessage) => void;
@@ -139,6 +140,7 @@ export class FakePhone {
         requestPermission: () => this.showPrompt('notifications'),
         getPushToken: async () => 'fcm:token',
         replaceReminders: async (reminders) => void (this.reminders = reminders),
+        setPushHandler: (handler) => (this.deliverPush = handler),
         subscribeToTaps: (listener) => {
           this.tapNotification = listener;
           return () => undefined;
