@@ -58,6 +58,14 @@ async function applyDeviceStatus(services: Services): Promise<void> {
   await (session.state.isSignOutPending ? session.finishSignOut() : clock.measureOffset());
 }
 
+/** The task's first callback can take a whole update interval; whichever is first is sent. */
+async function publishFirstPosition({ device, publisher, shareStore }: Services): Promise<void> {
+  if (!shareStore.isAwaitingFirstPosition()) return;
+  const position = await device.location.getCurrentPosition().catch(() => undefined);
+  if (position && shareStore.isAwaitingFirstPosition())
+    await publisher.publishPositions([position]);
+}
+
 /** Wires the parts that must work with no UI mounted. */
 async function connectServices(services: Services): Promise<void> {
   const { device, backend, status, clock, liveData, shareStore, publisher, tracker } = services;
@@ -80,6 +88,9 @@ async function connectServices(services: Services): Promise<void> {
     if (droppedIds.length > 0 && !status.getState().isForeground) {
       void liveData.eraseResults((name, id) => holdsPositions(name) && droppedIds.includes(id));
     }
+  });
+  tracker.store.subscribe(({ isTracking }, previousState) => {
+    if (isTracking && !previousState.isTracking) void publishFirstPosition(services);
   });
   backend.subscribeToUserId(async (userId) => {
     await services.session.applyUserId(userId);

@@ -34,12 +34,6 @@ function parseMeeting(snapshot: DocumentSnapshot): Meeting {
 export function createFirebaseBackend(clients: FirebaseClients): Backend {
   const { auth, functions, firestore, liteFirestore } = clients;
 
-  let isListening = true;
-
-  function applyListening(): Promise<void> {
-    return isListening ? enableNetwork(firestore) : disableNetwork(firestore);
-  }
-
   async function restoreUserId(): Promise<string | undefined> {
     await auth.authStateReady();
     return auth.currentUser?.uid;
@@ -69,20 +63,10 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
       return callableSchemas[name].output.parse(data) as CallableOutput<typeof name>;
     },
 
-    subscribeToQuery: (name, scopeId, { onDocuments, onError }) =>
-      subscribeToQuery(clients, name, scopeId, {
-        onDocuments,
-        onError(error) {
-          onError(error);
-          // The change that revoked one listener, such as the end of a meeting, can stay buffered
-          // for the others until the next write. Reconnecting delivers it.
-          void disableNetwork(firestore).then(applyListening);
-        },
-      }),
-    setListening(shouldListen) {
-      isListening = shouldListen;
-      return applyListening();
-    },
+    subscribeToQuery: (name, scopeId, observer) =>
+      subscribeToQuery(clients, name, scopeId, observer),
+    setListening: (isListening) =>
+      isListening ? enableNetwork(firestore) : disableNetwork(firestore),
 
     async fetchMeeting(meetingId) {
       return parseMeeting(

@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
@@ -52,6 +53,15 @@ function createQuery(
   }
 }
 
+/**
+ * The SDK holds changes until the server marks a consistent point, which may not follow a change
+ * that revokes a listener, such as the end of a meeting. Any new query produces that mark.
+ */
+function flushBufferedChanges(clients: FirebaseClients): void {
+  const ownGroups = createQuery(clients, 'groups', clients.auth.currentUser?.uid ?? '');
+  getDocsFromServer(query(ownGroups, limit(1))).catch(() => undefined);
+}
+
 export function subscribeToQuery<Name extends QueryName>(
   clients: FirebaseClients,
   name: Name,
@@ -64,6 +74,7 @@ export function subscribeToQuery<Name extends QueryName>(
 
   function handleError(error: unknown): void {
     observer.onError(toRefusalError(error));
+    flushBufferedChanges(clients);
   }
 
   if (name === 'user') {

@@ -142,6 +142,15 @@ test('S10: after a process restart without UI, the task sends the fix and the ET
   expect(listRequestNames(phone)).toEqual(['writeFix', 'computeEta']);
 });
 
+test('a fresh position is published as soon as sharing starts', async () => {
+  const phone = new FakePhone();
+  phone.currentPositionAgeMs = 0;
+
+  await startSharing([createMeeting()], phone);
+
+  expect(phone.backend.storedFixes).toHaveLength(1);
+});
+
 test('one subscription serves two meetings', async () => {
   const phone = await startSharing([createMeeting({ id: 'a' }), createMeeting({ id: 'b' })]);
 

@@ -34,6 +34,11 @@ export class ShareStore extends PersistedStore<ShareState> {
     return this.state.shares.find((share) => isShareLive(share, this.clock.getNow()));
   }
 
+  isAwaitingFirstPosition(): boolean {
+    const { pendingPosition, shares } = this.state;
+    return !pendingPosition && shares.every((share) => !share.publishedPosition);
+  }
+
   setRequested(meetingId: string, isRequested: boolean): Promise<void> {
     const otherIds = this.state.requestedMeetingIds.filter((id) => id !== meetingId);
     return this.updateState({

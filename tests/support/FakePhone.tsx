@@ -35,6 +35,8 @@ export class FakePhone {
   /** What the app asked of the system, such as `prompt location` or `start tracking`. */
   systemCalls: string[] = [];
   isTracking = false;
+  /** The system may answer a one-off request with a position from its cache. */
+  currentPositionAgeMs = 60_000;
   contacts: DeviceContact[] = [];
   reminders: Reminder[] = [];
   launchUrl?: string;
@@ -123,7 +125,11 @@ export class FakePhone {
         },
         stopTracking: async () => void (this.isTracking = false),
         isTracking: async () => this.isTracking,
-        getCurrentPosition: async () => createPosition({ offsetNorthM: 1_200 }),
+        getCurrentPosition: async () =>
+          createPosition({
+            offsetNorthM: 1_200,
+            recordedAt: Date.now() - this.currentPositionAgeMs,
+          }),
         watchPosition(listener) {
           listener(createPosition({ offsetNorthM: 1_200 }));
           return () => undefined;

@@ -28,28 +28,44 @@ export const RATE_LIMITS = {
   reportError: { name: 'reportError calls', maxCount: 20, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;
 
-/**
- * Counts one use by `subject` in the current fixed window and throws if it exceeds `limit`.
- * Reading after an atomic increment never admits too many, and needs no lock on a busy counter.
- */
-export async function consumeRateLimit(
+interface RateCounter {
+  countUse: () => Promise<unknown>;
+  /** Throws if the counted uses and `pendingCount` together exceed the limit. */
+  assertWithinLimit: (pendingCount?: number) => Promise<void>;
+}
+
+/** The counter of `subject` in the current fixed window. */
+export function getRateCounter(
   context: ServerContext,
   { name, maxCount, windowMs }: RateLimit,
   subject: string,
-): Promise<void> {
+): RateCounter {
   const now = context.getNow();
   const expiresAt = (Math.floor(now / windowMs) + 1) * windowMs;
+  const retryAfterMs = expiresAt - now;
   const reference = getRateCounters().doc(computeKeyedHash(context, name, subject, expiresAt));
 
-  await reference.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
-  const counter = await readDocument(reference);
+  return {
+    countUse: () => reference.set({ count: FieldValue.increment(1), expiresAt }, { merge: true }),
+    async assertWithinLimit(pendingCount = 0) {
+      const storedCount = (await readDocument(reference))?.count ?? 0;
+      if (storedCount + pendingCount <= maxCount) return;
+      throw new RefusalError(
+        'rate-limited',
+        `${name} exceeded ${maxCount} per ${windowMs} ms; retry after ${retryAfterMs} ms`,
+        retryAfterMs,
+      );
+    },
+  };
+}
 
-  if (counter && counter.count > maxCount) {
-    const retryAfterMs = expiresAt - now;
-    throw new RefusalError(
-      'rate-limited',
-      `${name} exceeded ${maxCount} per ${windowMs} ms; retry after ${retryAfterMs} ms`,
-      retryAfterMs,
-    );
-  }
+/** Reading after an atomic increment never admits too many, and needs no lock on a busy counter. */
+export async function consumeRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const counter = getRateCounter(context, limit, subject);
+  await counter.countUse();
+  await counter.assertWithinLimit();
 }

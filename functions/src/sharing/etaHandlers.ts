@@ -1,7 +1,7 @@
 import { readJourney, refreshEta, refreshEtaIfSharing } from './refreshEta';
 import type { CallableOutput } from '../../../domain/callables';
 import { pickCoordinates } from '../../../domain/geo';
-import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
+import { consumeRateLimit, getRateCounter, RATE_LIMITS } from '../limits/rateLimits';
 import { assertOpen } from '../meetings/access';
 import { readMeeting } from '../meetings/meetingRecord';
 import {
@@ -16,11 +16,13 @@ export async function computeEta(
   call: UserCall<'computeEta'>,
 ): Promise<CallableOutput<'computeEta'>> {
   const { context, user, input, now } = call;
+  // The most frequent call counts its use while it routes. A burst can overshoot the limit once.
+  const counter = getRateCounter(context, RATE_LIMITS.routing, user.id);
   const [journey] = await Promise.all([
     readJourney(input.meetingId, user.id, now),
-    consumeRateLimit(context, RATE_LIMITS.routing, user.id),
+    counter.assertWithinLimit(1),
   ]);
-  if (journey) await refreshEta(context, journey);
+  await Promise.all([journey && refreshEta(context, journey), counter.countUse()]);
 
   const { place, expiresAt } = journey?.meeting ?? (await readMeeting(input.meetingId));
   return { destination: pickCoordinates(place), expiresAt };
