@@ -9,6 +9,13 @@ jest.mock(
 );
 // Metro bundles this package's source; its CommonJS build does not load under Jest.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// The Android preset has no mock of these two packages' native modules.
+jest.mock('expo-intent-launcher', () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('react-native').Platform.OS === 'ios'
+    ? jest.requireActual('@react-native-community/datetimepicker')
+    : { DateTimePickerAndroid: { open: jest.fn() } },
+);
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageTag: 'en-US', regionCode: 'US', measurementSystem: 'metric' }],
   useCalendars: () => [{ timeZone: 'UTC', uses24hourClock: false }],
