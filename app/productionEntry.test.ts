@@ -8,7 +8,6 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-location');
-jest.mock('expo-notifications');
 jest.mock('expo-task-manager');
 jest.mock('react-native-webview', () => ({}));
 

@@ -15,9 +15,7 @@ jest.mock('expo-contacts', () => ({
   ContactField: {},
   getPermissionsAsync: jest.fn(),
 }));
-jest.mock('expo-intent-launcher');
 jest.mock('expo-linking');
-jest.mock('expo-notifications');
 
 test('directions keep a venue name from changing the URL', async () => {
   await expoLinks.openDirections({ ...CAFE, name: 'Bar (&q=0,0)' }, 'walk');
