@@ -57,11 +57,11 @@ const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', gap: 6, pointerEvents: 'box-none' },
   credit: {
     position: 'absolute',
-    right: 8,
-    bottom: 3,
+    right: 14,
+    bottom: 0,
     paddingHorizontal: 4,
     borderRadius: 4,
     fontSize: 10,
-    lineHeight: 14,
+    lineHeight: 12,
   },
 });
