@@ -7,6 +7,8 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@?firebase',
   'p-timeout',
+  'd3-',
+  'internmap',
   'kdbush',
   'geokdbush',
   'tinyqueue',
@@ -44,6 +46,7 @@ module.exports = {
     {
       displayName: 'node',
       roots: ['domain', 'functions/src', 'map-page', 'region'].map((root) => `<rootDir>/${root}`),
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
       transformIgnorePatterns,
     },
     createPhoneProject('ios'),

@@ -1,12 +1,7 @@
-import { createContext, useContext, type Context } from 'react';
+import { createContext } from 'react';
 
 import type { Services } from './createServices';
-
-export function useRequiredContext<Value>(context: Context<Value | undefined>): Value {
-  const value = useContext(context);
-  if (value === undefined) throw new Error('context has no provider above this component');
-  return value;
-}
+import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | undefined>(undefined);
 

@@ -28,3 +28,8 @@ export interface EmulatorAddress {
 export function getFunctionUrl({ host, ports }: EmulatorAddress, functionName: string): string {
   return `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1/${functionName}`;
 }
+
+/** The base URL of the Firestore emulator's own API for one project. */
+export function getEmulatorProjectUrl(ports: Ports, projectId: string): string {
+  return `http://${LOOPBACK_HOST}:${ports.firestore}/emulator/v1/projects/${projectId}`;
+}

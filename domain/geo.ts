@@ -11,6 +11,10 @@ export const coordinatesSchema = z.object({
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
+export function getMetersPerLongitudeDegree(lat: number): number {
+  return METERS_PER_LATITUDE_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 export function pickCoordinates({ lat, lon }: Coordinates): Coordinates {
   return { lat, lon };
 }

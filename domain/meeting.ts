@@ -49,19 +49,19 @@ export const meetingInputSchema = z.object({
 });
 export type MeetingInput = z.infer<typeof meetingInputSchema>;
 
-type MeetingLifetime = Pick<Meeting, 'status' | 'expiresAt'>;
+type StatusFields = Pick<Meeting, 'status' | 'expiresAt'>;
 
 /** The stored status, except that a meeting past `expiresAt` has ended. */
-export function getMeetingStatus(meeting: MeetingLifetime, now: number): MeetingStatus {
+export function getMeetingStatus(meeting: StatusFields, now: number): MeetingStatus {
   return meeting.status !== 'cancelled' && now >= meeting.expiresAt ? 'ended' : meeting.status;
 }
 
-export function isMeetingActive(meeting: MeetingLifetime, now: number): boolean {
+export function isMeetingActive(meeting: StatusFields, now: number): boolean {
   return getMeetingStatus(meeting, now) === 'active';
 }
 
 /** Whether the meeting is scheduled or active. */
-export function isMeetingOpen(meeting: MeetingLifetime, now: number): boolean {
+export function isMeetingOpen(meeting: StatusFields, now: number): boolean {
   return ['scheduled', 'active'].includes(getMeetingStatus(meeting, now));
 }
 

@@ -24,7 +24,7 @@ export function formatMeetingStart({ startAt, timeZone }: MeetingSummary): strin
   return normalizeText(formatter.format(startAt));
 }
 
-export function getSenderName(displayName: string | undefined): string {
+export function getOrganizerName(displayName: string | undefined): string {
   return displayName ?? 'A friend';
 }
 
@@ -38,7 +38,7 @@ export function createInvitationSms(
   meeting: MeetingSummary,
   inviteUrl: string,
 ): string {
-  const senderName = sanitizeSmsText(getSenderName(organizerName));
+  const senderName = sanitizeSmsText(getOrganizerName(organizerName));
   return `${senderName} invited you to ${describeMeeting(meeting)}. Join on Nearly: ${inviteUrl}`;
 }
 
@@ -46,7 +46,7 @@ export function createCancellationSms(
   organizerName: string | undefined,
   meeting: MeetingSummary,
 ): string {
-  const senderName = sanitizeSmsText(getSenderName(organizerName));
+  const senderName = sanitizeSmsText(getOrganizerName(organizerName));
   return `Nearly: ${senderName} cancelled ${describeMeeting(meeting)}.`;
 }
 

@@ -29,8 +29,3 @@ export function createTextSchema(
     .overwrite(normalizeText)
     .refine((text) => text.length <= maxLength, refuseWith(tooLongReason));
 }
-
-/** Removes case and accents, for matching and ordering. */
-export function foldText(text: string): string {
-  return normalizeText(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}

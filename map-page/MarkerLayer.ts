@@ -5,24 +5,27 @@ import { groupMarkers, layOutLabels, type Point } from './markerLayout';
 import type { MapMarker, MapScene } from './protocol';
 import type { Coordinates } from '../domain/geo';
 
-const GLIDE_DURATION_MS = 1_500;
+const ANIMATION_DURATION_MS = 1_500;
 
 /** A marker on its way from `origin` to its latest fix. */
-interface Glide {
+interface MarkerAnimation {
   marker: MapMarker;
   origin: Coordinates;
   endsAt: number;
 }
 
-function interpolatePosition({ marker, origin, endsAt }: Glide, now: number): Coordinates {
-  const remainingFraction = Math.max(0, endsAt - now) / GLIDE_DURATION_MS;
+function interpolatePosition(
+  { marker, origin, endsAt }: MarkerAnimation,
+  now: number,
+): Coordinates {
+  const remainingFraction = Math.max(0, endsAt - now) / ANIMATION_DURATION_MS;
   return {
     lat: marker.lat + (origin.lat - marker.lat) * remainingFraction,
     lon: marker.lon + (origin.lon - marker.lon) * remainingFraction,
   };
 }
 
-/** Whole device pixels keep text sharp, and a slow glide then repaints only when it shows. */
+/** Whole device pixels keep text sharp, and a slow animation then repaints only when it shows. */
 function moveElement(element: HTMLElement, { x, y }: Point): void {
   const offsets = [x, y].map((offset) => Math.round(offset * devicePixelRatio) / devicePixelRatio);
   element.style.setProperty('--position', `translate(${offsets.join('px, ')}px)`);
@@ -32,7 +35,7 @@ function moveElement(element: HTMLElement, { x, y }: Point): void {
 export class MarkerLayer {
   private readonly pinElement = document.createElement('div');
   private readonly elementByGroupKey = new Map<string, HTMLElement>();
-  private glides: Glide[] = [];
+  private animations: MarkerAnimation[] = [];
   private scene?: MapScene;
   private frameId = 0;
 
@@ -47,15 +50,15 @@ export class MarkerLayer {
   applyScene(scene: MapScene): void {
     const now = performance.now();
     this.scene = scene;
-    this.glides = scene.markers.map((marker) => {
-      const previous = this.glides.find((glide) => glide.marker.id === marker.id);
+    this.animations = scene.markers.map((marker) => {
+      const previous = this.animations.find((animation) => animation.marker.id === marker.id);
       if (!previous || scene.isMotionReduced) return { marker, origin: marker, endsAt: now };
       const hasMoved = previous.marker.lat !== marker.lat || previous.marker.lon !== marker.lon;
       if (!hasMoved) return { ...previous, marker };
       return {
         marker,
         origin: interpolatePosition(previous, now),
-        endsAt: now + GLIDE_DURATION_MS,
+        endsAt: now + ANIMATION_DURATION_MS,
       };
     });
     renderPin(this.pinElement, scene.pin);
@@ -72,9 +75,9 @@ export class MarkerLayer {
     const pinPoint = this.scene?.pin && this.projectPoint(this.scene.pin);
     if (pinPoint) moveElement(this.pinElement, pinPoint);
 
-    const projectedMarkers = this.glides.map((glide) => ({
-      marker: glide.marker,
-      ...this.projectPoint(interpolatePosition(glide, now)),
+    const projectedMarkers = this.animations.map((animation) => ({
+      marker: animation.marker,
+      ...this.projectPoint(interpolatePosition(animation, now)),
     }));
     const groups = groupMarkers(projectedMarkers, pinPoint, this.scene?.focusedMarkerId);
     const labels = layOutLabels(groups);
@@ -94,7 +97,7 @@ export class MarkerLayer {
     }
 
     cancelAnimationFrame(this.frameId);
-    if (this.glides.some(({ endsAt }) => endsAt > now)) {
+    if (this.animations.some(({ endsAt }) => endsAt > now)) {
       this.frameId = requestAnimationFrame(() => this.renderFrame());
     }
   }

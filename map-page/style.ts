@@ -8,14 +8,13 @@ import type {
 } from 'maplibre-gl';
 
 import type { MapColors } from './protocol';
+import { getBoundsRing } from '../domain/bounds';
 import type { Region } from '../domain/region';
+import { MAX_REGION_ZOOM, MAX_WORLD_ZOOM, MIN_REGION_ZOOM } from '../domain/tileZooms';
 
 export const ROUTE_SOURCE_ID = 'route';
 
 const TILE_URLS = ['pmtiles://region/{z}/{x}/{y}'];
-const WORLD_MAX_ZOOM = 4;
-const REGION_MIN_ZOOM = 6;
-const REGION_MAX_ZOOM = 14;
 
 const MAJOR_ROAD_KINDS = ['motorway', 'trunk', 'primary', 'secondary', 'runway'];
 const PATH_KINDS = ['service', 'track', 'footway', 'path', 'steps', 'cycleway', 'rail'];
@@ -78,7 +77,7 @@ function createLayers(colors: MapColors): LayerSpecification[] {
       id: 'region-land',
       type: 'fill',
       source: 'regionBounds',
-      minzoom: REGION_MIN_ZOOM,
+      minzoom: MIN_REGION_ZOOM,
       paint: { 'fill-color': colors.land, 'fill-antialias': false },
     },
     createFill('ocean', 'ocean', colors.water),
@@ -131,25 +130,21 @@ function createLayers(colors: MapColors): LayerSpecification[] {
 
 export function createStyle(colors: MapColors, region: Region): StyleSpecification {
   const { west, south, east, north } = region.bounds;
-  const corners = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
   return {
     version: 8,
     sources: {
-      world: { type: 'vector', tiles: TILE_URLS, maxzoom: WORLD_MAX_ZOOM },
+      world: { type: 'vector', tiles: TILE_URLS, maxzoom: MAX_WORLD_ZOOM },
       region: {
         type: 'vector',
         tiles: TILE_URLS,
-        minzoom: REGION_MIN_ZOOM,
-        maxzoom: REGION_MAX_ZOOM,
+        minzoom: MIN_REGION_ZOOM,
+        maxzoom: MAX_REGION_ZOOM,
         bounds: [west, south, east, north],
       },
-      regionBounds: { type: 'geojson', data: { type: 'Polygon', coordinates: [corners] } },
+      regionBounds: {
+        type: 'geojson',
+        data: { type: 'Polygon', coordinates: [getBoundsRing(region.bounds)] },
+      },
       [ROUTE_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
     },
     layers: createLayers(colors),

@@ -1,7 +1,8 @@
 import { describeRegion } from './describeRegion';
-import { getCorners, WORLD_BOUNDS } from './geometry';
+import { WORLD_BOUNDS } from './geometry';
 import type { Tags } from './osm/osmTypes';
 import { PlaceSources } from './places/placeSources';
+import { getCorners } from '../domain/bounds';
 
 const BOUNDS = { west: 0, south: 0, east: 1, north: 1 };
 

@@ -1,8 +1,10 @@
-import { findMinimum } from './findMinimum';
-import { getBoundsCenter, type Bounds } from './geometry';
-import type { Coordinates } from '../domain/geo';
-import { isInsideBounds, type Region } from '../domain/region';
+import { greatest } from 'd3-array';
+
+import { getBoundsCenter } from './geometry';
 import type { PlaceSources, Settlement } from './places/placeSources';
+import { isInsideBounds, type Bounds } from '../domain/bounds';
+import type { Coordinates } from '../domain/geo';
+import { type Region } from '../domain/region';
 
 /** The fraction of roads, on each side, that may lie outside bounds derived from the data. */
 const OUTLIER_FRACTION = 0.001;
@@ -70,9 +72,9 @@ export function describeRegion(
   const settlement = findMainSettlement(
     settlements.filter(({ center }) => isInsideBounds(center, bounds)),
   );
-  const boundary = findMinimum(
+  const boundary = greatest(
     boundaries.filter((candidate) => getOverlap(candidate.bounds, bounds) >= MIN_BOUNDARY_OVERLAP),
-    (candidate) => -getOverlap(candidate.bounds, bounds),
+    (candidate) => getOverlap(candidate.bounds, bounds),
   );
   return {
     name: boundary?.name ?? settlement?.name,

@@ -14,6 +14,7 @@ const INPUT_DIRECTORIES = [
   'routing',
   'sample',
   'tiles',
+  '../domain',
   '../functions/src/places',
 ];
 

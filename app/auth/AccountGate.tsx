@@ -2,7 +2,7 @@ import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'reac
 
 import { NameEntryScreen } from './NameEntryScreen';
 import { UserContext } from './UserContext';
-import { useLiveQuery } from '../backend/hooks';
+import { useLiveQuery } from '../backend/useLiveQuery';
 import { ArtworkScreen } from '../components/ArtworkScreen';
 import { PendingState } from '../components/PendingState';
 import { useServices } from '../ServicesContext';

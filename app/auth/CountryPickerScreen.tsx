@@ -4,10 +4,11 @@ import { FlatList } from 'react-native';
 import { searchCountries } from './countries';
 import { AppText } from '../components/AppText';
 import { Divider } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
 import { ListRow } from '../components/ListRow';
-import { FormScreen, LIST_PROPS, PinnedSection } from '../components/Screen';
+import { FormScreen } from '../components/Screen';
+import { LIST_PROPS, PinnedSection } from '../components/scrolling';
 import { SearchField } from '../components/SearchField';
-import { EmptyState } from '../components/states';
 import type { ScreenProps } from '../navigation/routes';
 
 export function CountryPickerScreen({ navigation }: ScreenProps<'CountryPicker'>): ReactNode {

@@ -6,7 +6,7 @@ import { getCountry } from './countries';
 import { createPhoneMask, getTypedCountry } from './phoneMask';
 import { hasRefusalReason } from '../../domain/errors';
 import { normalizePhoneNumber } from '../../domain/phoneNumber';
-import { useCallable } from '../backend/hooks';
+import { useCallable } from '../backend/useCallable';
 import { AppText } from '../components/AppText';
 import { ArtworkScreen } from '../components/ArtworkScreen';
 import { Button } from '../components/Button';

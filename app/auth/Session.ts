@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { hasRefusalReason } from '../../domain/errors';
+import { applyTimeout } from '../backend/applyTimeout';
 import type { Backend } from '../backend/backend';
-import { applyTimeout, coalesceCalls, isAccessLost } from '../backend/requests';
+import { coalesceCalls } from '../backend/coalesceCalls';
+import { isAccessLost } from '../backend/requestErrors';
 import type { KeyValueStorage } from '../device/device';
 import type { LocationPublisher } from '../sharing/LocationPublisher';
 import type { ShareStore } from '../sharing/ShareStore';

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 import type { Profile, User } from '../../domain/user';
-import { useRequiredContext } from '../ServicesContext';
+import { useRequiredContext } from '../useRequiredContext';
 
 export const UserContext = createContext<(User & Profile) | undefined>(undefined);
 

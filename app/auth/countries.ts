@@ -1,7 +1,8 @@
 import { countries, getEmojiFlag } from 'countries-list';
 import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js/max';
 
-import { foldText } from '../../domain/text';
+import { foldText } from '../../domain/foldText';
+import { normalizeText } from '../../domain/text';
 
 export interface Country {
   code: CountryCode;
@@ -20,7 +21,7 @@ export function getCountry(code: CountryCode): Country {
 }
 
 export function searchCountries(query: string): Country[] {
-  const foldedQuery = foldText(query);
+  const foldedQuery = foldText(normalizeText(query));
   return getCountries()
     .map(getCountry)
     .filter(({ name, code, callingCode }) =>

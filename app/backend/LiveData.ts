@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { DOCUMENT_SCHEMAS, type Backend, type DocumentByQuery, type QueryName } from './backend';
+import { coalesceCalls } from './coalesceCalls';
 import { LiveQuery } from './LiveQuery';
-import { coalesceCalls } from './requests';
 import type { KeyValueStorage } from '../device/device';
 import { listKeys, readJson, writeJson } from '../storage/jsonStorage';
 
-export function holdsPositions(queryName: string): boolean {
+export function isPositionQuery(queryName: string): boolean {
   return queryName === 'fixes' || queryName === 'etas';
 }
 

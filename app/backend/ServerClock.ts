@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { applyTimeout, BACKGROUND_REQUEST_TIMEOUT_MS } from './applyTimeout';
 import type { Backend } from './backend';
-import { applyTimeout, BACKGROUND_REQUEST_TIMEOUT_MS } from './requests';
 import type { KeyValueStorage } from '../device/device';
 import { PersistedStore } from '../storage/PersistedStore';
 

@@ -20,7 +20,7 @@ import pTimeout from 'p-timeout';
 import type { Backend } from './backend';
 import type { FirebaseClients } from './firebaseClients';
 import { subscribeToQuery } from './firestoreQueries';
-import { toRefusalError } from './toRefusalError';
+import { toRefusalError } from './requestErrors';
 import { callableSchemas, type CallableOutput } from '../../domain/callables';
 import { meetingSchema, type Meeting } from '../../domain/meeting';
 import { SECOND_MS } from '../../domain/time';

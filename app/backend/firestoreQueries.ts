@@ -18,7 +18,7 @@ import {
   type QueryObserver,
 } from './backend';
 import type { FirebaseClients } from './firebaseClients';
-import { toRefusalError } from './toRefusalError';
+import { toRefusalError } from './requestErrors';
 import type { Unsubscribe } from '../device/device';
 
 const MAX_LISTED_MEETING_COUNT = 200;

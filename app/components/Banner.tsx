@@ -6,7 +6,6 @@ import { IconButton, type Action } from './Button';
 import { Icon, TONES, type IconName, type Tone } from './Icon';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
-import { useIsReachable } from '../backend/hooks';
 import { useTheme } from '../theme/ThemeContext';
 
 interface BannerProps {
@@ -45,17 +44,6 @@ export function Banner({
         <IconButton label="Dismiss" icon="close" color={foreground} onPress={onDismiss} />
       )}
     </Row>
-  );
-}
-
-export function OfflineBanner(): ReactNode {
-  if (useIsReachable()) return null;
-  return (
-    <Banner
-      icon="cloud-offline"
-      tone="neutral"
-      message="You’re offline. Showing the last update."
-    />
   );
 }
 

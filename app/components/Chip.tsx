@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import type { Action } from './Button';
-import { Icon, TONES, type IconName, type Tone } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
 import { useTheme } from '../theme/ThemeContext';
@@ -38,26 +38,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
   );
 }
 
-export interface BadgeProps {
-  label: string;
-  tone: Tone;
-  icon?: IconName;
-}
-
-export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
-  const { foreground, background } = TONES[tone];
-  return (
-    <Row gap={4} style={[styles.badge, { backgroundColor: useTheme().colors[background] }]}>
-      {icon && <Icon name={icon} size={8} color={foreground} />}
-      <AppText variant="captionStrong" color={foreground}>
-        {label}
-      </AppText>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: 4 },
   chip: { minHeight: 36, paddingHorizontal: 14, borderRadius: 999 },
-  badge: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: 999 },
 });

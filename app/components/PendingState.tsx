@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState, ErrorState, Skeleton } from './states';
-import { useIsOnline } from '../backend/hooks';
+import { EmptyState, ErrorState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+import { useIsOnline } from '../device/statusHooks';
 
 interface PendingStateProps {
   /** What is being loaded, such as "your meetings". */

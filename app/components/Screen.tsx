@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -9,32 +9,6 @@ import type { IconName } from './Icon';
 import { Fill, Row } from './layout';
 import { CONTROL_HEIGHT, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeContext';
-
-/** The margins and keyboard behaviour shared by every scrolling screen body. */
-export const SCROLL_PROPS = {
-  contentContainerStyle: { flexGrow: 1, padding: SCREEN_MARGIN, gap: 12 },
-  keyboardShouldPersistTaps: 'handled',
-} satisfies ScrollViewProps;
-
-/** For a list whose rows adjoin. */
-export const LIST_PROPS = {
-  ...SCROLL_PROPS,
-  contentContainerStyle: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-} satisfies ScrollViewProps;
-
-export function ScrollBody({ children }: PropsWithChildren): ReactNode {
-  // Focusable, so that a hardware keyboard can scroll a body that has no controls.
-  return (
-    <ScrollView {...SCROLL_PROPS} tabIndex={0}>
-      {children}
-    </ScrollView>
-  );
-}
-
-/** Content that stays above a scrolling list. */
-export function PinnedSection({ children }: PropsWithChildren): ReactNode {
-  return <View style={useStyles().pinned}>{children}</View>;
-}
 
 /** Keeps the last row of a list clear of the floating button. */
 export function FloatingButtonSpacer(): ReactNode {
@@ -102,7 +76,6 @@ const useStyles = createStylesHook((colors) => ({
   tabHeader: { paddingBottom: 22, borderBottomLeftRadius: 30, borderBottomRightRadius: 30 },
   formHeader: { paddingBottom: 8, paddingHorizontal: 6 },
   formTitle: { marginRight: TOUCH_TARGET_SIZE },
-  pinned: { padding: SCREEN_MARGIN, paddingBottom: 8, gap: 8 },
   floatingButton: {
     position: 'absolute',
     right: SCREEN_MARGIN,

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { AvatarStack, type AvatarProps } from './Avatar';
+import { Badge, type BadgeProps } from './Badge';
 import { Card, CARD_PADDING } from './Card';
-import { Badge, type BadgeProps } from './Chip';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Fill, Row } from './layout';
 import { Touchable } from './Touchable';

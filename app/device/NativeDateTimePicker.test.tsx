@@ -7,7 +7,7 @@ import { expectText, launchApp, pressControls } from '../../tests/support/screen
 
 const PICKED_DATE = new Date('2027-03-06T11:15:00Z');
 
-async function pickOnIos() {
+async function pickDateOnIos() {
   await pressControls(/^Starts/);
   await fireEvent(screen.getByTestId('date-time-picker'), 'change', {
     nativeEvent: { timestamp: PICKED_DATE.getTime() },
@@ -15,7 +15,7 @@ async function pickOnIos() {
   await pressControls('Done');
 }
 
-async function pickOnAndroid() {
+async function pickDateOnAndroid() {
   jest
     .spyOn(DateTimePickerAndroid, 'open')
     .mockImplementation(({ onValueChange }) => onValueChange?.({} as never, PICKED_DATE));
@@ -26,7 +26,7 @@ test("the platform's picker sets the start time", async () => {
   await launchApp(undefined, { DateTimePicker: NativeDateTimePicker });
   await pressControls('Create');
 
-  await (Platform.OS === 'ios' ? pickOnIos() : pickOnAndroid());
+  await (Platform.OS === 'ios' ? pickDateOnIos() : pickDateOnAndroid());
 
   expectText('Tomorrow, 11:15 AM');
 });

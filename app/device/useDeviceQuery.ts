@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useIsForeground } from '../backend/hooks';
+import { useIsForeground } from './statusHooks';
 
 /** Reads from the device again on each return to the foreground, when settings may have changed. */
 export function useDeviceQuery<Value>(

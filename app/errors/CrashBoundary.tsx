@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { EmptyState } from '../components/EmptyState';
 import { Fill } from '../components/layout';
-import { EmptyState } from '../components/states';
 import { useServices } from '../ServicesContext';
 import { useTheme } from '../theme/ThemeContext';
 

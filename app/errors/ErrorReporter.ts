@@ -5,7 +5,7 @@ import { hasRefusalReason } from '../../domain/errors';
 import { MAX_ERROR_MESSAGE_LENGTH, MAX_ERROR_STACK_LENGTH } from '../../domain/limits';
 import { redactText } from '../../domain/redaction';
 import type { Backend } from '../backend/backend';
-import { coalesceCalls } from '../backend/requests';
+import { coalesceCalls } from '../backend/coalesceCalls';
 import type { KeyValueStorage } from '../device/device';
 import { PersistedStore } from '../storage/PersistedStore';
 

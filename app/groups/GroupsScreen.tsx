@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useGroups } from './useGroups';
+import { EmptyState } from '../components/EmptyState';
 import { PendingState } from '../components/PendingState';
-import { FloatingButtonSpacer, ScrollBody, TabScreen } from '../components/Screen';
-import { EmptyState } from '../components/states';
+import { FloatingButtonSpacer, TabScreen } from '../components/Screen';
+import { ScrollBody } from '../components/scrolling';
 import { SummaryCard } from '../components/SummaryCard';
 import { formatPeopleCount } from '../locale/phrases';
 import { useStackNavigation } from '../navigation/routes';

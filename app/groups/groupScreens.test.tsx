@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Group } from '../../domain/group';
-import { createGroup, createPhones } from '../../tests/support/fixtures';
+import { createGroup, createPhoneNumbers } from '../../tests/support/fixtures';
 import {
   createPhone,
   expectText,
@@ -51,7 +51,7 @@ test('a member can be removed', async () => {
 
 test('a 21st member is refused', async () => {
   await openGroups([
-    createGroup({ members: createPhones(20).map((phone) => ({ phone, label: '' })) }),
+    createGroup({ members: createPhoneNumbers(20).map((phone) => ({ phone, label: '' })) }),
   ]);
   await pressControls(/^Climbers/);
   await typeText('Name or phone number', '202 555 0143');

@@ -1,6 +1,6 @@
 import type { Group } from '../../domain/group';
 import { useCurrentUser } from '../auth/UserContext';
-import { useLiveQuery, type LiveQueryResult } from '../backend/hooks';
+import { useLiveQuery, type LiveQueryResult } from '../backend/useLiveQuery';
 
 /** The user's groups, by name. */
 export function useGroups(): LiveQueryResult<Group> {

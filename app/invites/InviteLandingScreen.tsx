@@ -4,18 +4,19 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getClosedState } from './closedInvitations';
+import { InvitationActions } from './components/InvitationActions';
+import { InvitationDetails } from './components/InvitationDetails';
+import { useInvitationQueryOptions } from './useInvitationQueryOptions';
 import { MapButton } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
 import { PendingState } from '../components/PendingState';
-import { FormScreen, ScrollBody } from '../components/Screen';
-import { EmptyState } from '../components/states';
+import { FormScreen } from '../components/Screen';
+import { ScrollBody } from '../components/scrolling';
 import { MapStatusBar } from '../map/components/MapStatusBar';
 import { PlacePreviewMap } from '../map/components/PlacePreviewMap';
 import type { ScreenProps } from '../navigation/routes';
 import { SCREEN_MARGIN, SHEET_RADIUS } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeContext';
-import { InvitationActions } from './components/InvitationActions';
-import { InvitationDetails } from './components/InvitationDetails';
-import { useInvitationQueryOptions } from './useInvitationQueryOptions';
 
 const MIN_MAP_HEIGHT = 120;
 

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { useLiveQuery } from '../backend/hooks';
+import { useLiveQuery } from '../backend/useLiveQuery';
 import { PendingState } from '../components/PendingState';
-import { FormScreen, ScrollBody } from '../components/Screen';
+import { FormScreen } from '../components/Screen';
+import { ScrollBody } from '../components/scrolling';
 import { useMeeting } from '../meetings/hooks/useMeetings';
 import type { ScreenProps } from '../navigation/routes';
 import { DeliveryReport, type Delivery } from './components/DeliveryReport';

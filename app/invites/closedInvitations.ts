@@ -1,6 +1,6 @@
 import { RefusalError, type RefusalReason } from '../../domain/errors';
 import type { Invitation } from '../../domain/invite';
-import type { EmptyStateProps } from '../components/states';
+import type { EmptyStateProps } from '../components/EmptyState';
 import { getReasonText } from '../errors/getErrorText';
 
 const CLOSED_STATES: Partial<Record<Invitation['status'] | RefusalReason, EmptyStateProps>> = {

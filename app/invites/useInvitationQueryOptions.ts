@@ -3,7 +3,7 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import type { CallableInput } from '../../domain/callables';
 import type { Invitation } from '../../domain/invite';
 import { MINUTE_MS } from '../../domain/time';
-import { useIsForeground, useIsOnline } from '../backend/hooks';
+import { useIsForeground, useIsOnline } from '../device/statusHooks';
 import { useServices } from '../ServicesContext';
 
 /** An invitee cannot listen to the meeting, so invitations are polled. */

@@ -1,7 +1,7 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
-import { useRequiredContext } from '../ServicesContext';
+import { useRequiredContext } from '../useRequiredContext';
 import { createFormatter, type Formatter } from './formatter';
 
 const FormatterContext = createContext<Formatter | undefined>(undefined);

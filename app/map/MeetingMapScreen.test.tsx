@@ -30,7 +30,7 @@ import { lightTheme } from '../theme/palettes';
 
 jest.mock('expo-haptics');
 
-async function openMapWith(
+async function openMapWithDocuments(
   documents: Parameters<ReturnType<typeof createLivePhone>['backend']['setDocuments']>[0],
 ) {
   const phone = await openLiveMap();
@@ -46,13 +46,13 @@ describe('the headline', () => {
   });
 
   test('says when everyone can make it', async () => {
-    await openMapWith({ etas: [createEta(), createEta({ userId: 'ana' })] });
+    await openMapWithDocuments({ etas: [createEta(), createEta({ userId: 'ana' })] });
 
     expectText('Everyone can make it on time');
   });
 
   test('says when everyone is here', async () => {
-    await openMapWith({
+    await openMapWithDocuments({
       participants: [createParticipant(getArrivalFields()), createAna(getArrivalFields())],
     });
 
@@ -60,7 +60,7 @@ describe('the headline', () => {
   });
 
   test('is partial while someone has no estimate', async () => {
-    await openMapWith({ etas: [createEta()] });
+    await openMapWithDocuments({ etas: [createEta()] });
 
     ['1 of 2 there by 7:10 PM', /No estimate for Ana/].forEach(expectText);
   });
@@ -99,14 +99,14 @@ describe('a row', () => {
   });
 
   test('greys the last value when routing fails', async () => {
-    await openMapWith({ etas: [createEta({ isAvailable: false })] });
+    await openMapWithDocuments({ etas: [createEta({ isAvailable: false })] });
 
     expectText('estimate unavailable');
     expect(screen.getByText('7:10 PM')).toHaveStyle({ color: lightTheme.colors.secondaryText });
   });
 
   test('has only the straight-line distance outside the region', async () => {
-    await openMapWith({
+    await openMapWithDocuments({
       fixes: [createFix(OUTSIDE_REGION)],
       etas: [createEta({ isAvailable: false, etaSeconds: undefined })],
     });
@@ -117,7 +117,7 @@ describe('a row', () => {
   });
 
   test('stops reading "Arrived" when the place changes', async () => {
-    const { backend } = await openMapWith({
+    const { backend } = await openMapWithDocuments({
       participants: [createParticipant(), createAna(getArrivalFields())],
     });
     expectText('Arrived');
@@ -131,7 +131,7 @@ describe('a row', () => {
     [[], '•• 0187'],
     [[createInvite({ label: 'Uncle Bob' })], 'Uncle Bob'],
   ])('of an invitee uses the label when there is one (%#)', async (invites, name) => {
-    await openMapWith({ participants: [createParticipant(), createInvitee()], invites });
+    await openMapWithDocuments({ participants: [createParticipant(), createInvitee()], invites });
 
     expectText(name);
   });
@@ -140,7 +140,9 @@ describe('a row', () => {
 test('an arrival gives one haptic', async () => {
   jest.mocked(notificationAsync).mockClear();
 
-  await openMapWith({ participants: [createParticipant(), createAna(getArrivalFields())] });
+  await openMapWithDocuments({
+    participants: [createParticipant(), createAna(getArrivalFields())],
+  });
 
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
@@ -152,7 +154,9 @@ test('the user is told when to leave while there is time to spare', async () => 
 });
 
 test('someone who arrived and moved away is offered "Stop sharing"', async () => {
-  const { backend } = await openMapWith({ participants: [createParticipant(getArrivalFields())] });
+  const { backend } = await openMapWithDocuments({
+    participants: [createParticipant(getArrivalFields())],
+  });
 
   await pressControls('Stop sharing');
 
@@ -219,7 +223,7 @@ test("a guest's menu has no organizer actions", async () => {
 });
 
 test('a past meeting is read-only and shows who arrived when', async () => {
-  const { backend } = await openMapWith({
+  const { backend } = await openMapWithDocuments({
     participants: [createParticipant(), createAna(getArrivalFields())],
   });
 

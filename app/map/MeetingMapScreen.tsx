@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
+import { EmptyState } from '../components/EmptyState';
 import { PendingState } from '../components/PendingState';
-import { FormScreen, ScrollBody } from '../components/Screen';
-import { EmptyState } from '../components/states';
+import { FormScreen } from '../components/Screen';
+import { ScrollBody } from '../components/scrolling';
 import { useMeeting, useRetainedMeetings } from '../meetings/hooks/useMeetings';
 import type { ScreenProps } from '../navigation/routes';
 import { MeetingMap } from './components/MeetingMap';

@@ -1,8 +1,9 @@
 import type { ParticipantRow } from './participantRows';
+import { isInsideBounds } from '../../domain/bounds';
 import { pickCoordinates, type Coordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import { getPlaceIconName } from '../../domain/placeCategory';
-import { isInsideBounds, type Region } from '../../domain/region';
+import { type Region } from '../../domain/region';
 import type { MapContent, MapMarker } from '../../map-page/protocol';
 import { getInitials } from '../components/getInitials';
 import { formatWaitTime } from '../locale/phrases';

@@ -2,19 +2,21 @@ import { useQueries } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { SectionList, View } from 'react-native';
 
+import { InvitationCard, MeetingCard } from './components/meetingCards';
 import { getHomeSections, isInvitation } from './homeSections';
+import { useMeetings } from './hooks/useMeetings';
 import { hasRefusalReason } from '../../domain/errors';
 import { useCurrentUser } from '../auth/UserContext';
-import { useIsOnline } from '../backend/hooks';
+import { useStatusTime } from '../backend/useNow';
 import { Banner } from '../components/Banner';
 import { SectionTitle } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
 import { PendingState } from '../components/PendingState';
-import { FloatingButtonSpacer, SCROLL_PROPS, TabScreen } from '../components/Screen';
-import { EmptyState } from '../components/states';
+import { FloatingButtonSpacer, TabScreen } from '../components/Screen';
+import { SCROLL_PROPS } from '../components/scrolling';
+import { useIsOnline } from '../device/statusHooks';
 import { useInvitationQueryOptions } from '../invites/useInvitationQueryOptions';
 import { useStackNavigation } from '../navigation/routes';
-import { InvitationCard, MeetingCard } from './components/meetingCards';
-import { useMeetings, useStatusTime } from './hooks/useMeetings';
 import { SharingBar } from '../sharing/components/SharingBar';
 
 export function HomeScreen(): ReactNode {

@@ -2,9 +2,11 @@ import { useEffect, type ReactNode } from 'react';
 import type { z } from 'zod';
 
 import { findScheduleRefusal } from '../../domain/schedule';
+import { useStatusTime } from '../backend/useNow';
 import { Button } from '../components/Button';
 import { ErrorText } from '../components/ErrorText';
-import { FormScreen, ScrollBody } from '../components/Screen';
+import { FormScreen } from '../components/Screen';
+import { ScrollBody } from '../components/scrolling';
 import { TextField } from '../components/TextField';
 import { useDiscardGuard } from '../components/useDiscardGuard';
 import { useValidatedForm } from '../components/useValidatedForm';
@@ -13,7 +15,6 @@ import type { ScreenProps } from '../navigation/routes';
 import { PlaceField } from './components/PlaceField';
 import { ScheduleFields } from './components/ScheduleFields';
 import { SharingWindowNote } from './components/SharingWindowNote';
-import { useStatusTime } from './hooks/useMeetings';
 import { useSaveMeeting } from './hooks/useSaveMeeting';
 import { getInitialValues, meetingFormSchema, resolveSchedule } from './meetingForm';
 

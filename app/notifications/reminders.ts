@@ -3,7 +3,7 @@ import { getMeetingStatus, isMeetingOpen, type Meeting } from '../../domain/meet
 import { createActivationNotification, createNotification } from '../../domain/notification';
 import { getSharingWindow } from '../../domain/schedule';
 import { MINUTE_MS } from '../../domain/time';
-import { applyTimeout } from '../backend/requests';
+import { applyTimeout } from '../backend/applyTimeout';
 import type { Services } from '../createServices';
 import type { Reminder } from '../device/device';
 import type { TravelEstimate } from '../storage/preferences';

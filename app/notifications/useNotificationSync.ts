@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import type { Meeting } from '../../domain/meeting';
 import { useCurrentUser } from '../auth/UserContext';
-import { useIsForeground, useIsOnline } from '../backend/hooks';
 import type { PermissionState } from '../device/permission';
+import { useIsForeground, useIsOnline } from '../device/statusHooks';
 import { useRetainedMeetings } from '../meetings/hooks/useMeetings';
 import { useServices } from '../ServicesContext';
 import { scheduleReminders } from './reminders';

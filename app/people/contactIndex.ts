@@ -1,9 +1,10 @@
 import type { CountryCode } from 'libphonenumber-js/max';
 
+import { foldText } from '../../domain/foldText';
 import { mergeByPhone } from '../../domain/group';
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
 import { extractDigits, normalizePhoneNumber } from '../../domain/phoneNumber';
-import { foldText, truncateText } from '../../domain/text';
+import { normalizeText, truncateText } from '../../domain/text';
 import type { DeviceContact } from '../device/device';
 
 const MOBILE_LABEL = /m[oó][bv]il|cel|iphone|handy|portable/i;
@@ -40,7 +41,9 @@ export function isNumberLike(text: string): boolean {
 }
 
 export function searchContacts(contacts: IndexedContact[], query: string): IndexedContact[] {
-  const terms = isNumberLike(query) ? [extractDigits(query)] : foldText(query).split(' ');
+  const terms = isNumberLike(query)
+    ? [extractDigits(query)]
+    : foldText(normalizeText(query)).split(' ');
   return contacts.filter(({ searchText }) => terms.every((term) => searchText.includes(term)));
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { pickCoordinates } from '../../domain/geo';
 import { createPinPlace } from '../../domain/place';
-import { applyTimeout } from '../backend/requests';
+import { applyTimeout } from '../backend/applyTimeout';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';

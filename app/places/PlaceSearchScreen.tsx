@@ -3,12 +3,14 @@ import { FlatList } from 'react-native';
 
 import { MAX_QUERY_LENGTH } from '../../domain/limits';
 import { normalizeText } from '../../domain/text';
-import { useIsOnline } from '../backend/hooks';
 import { Banner } from '../components/Banner';
 import { Divider } from '../components/Card';
-import { FormScreen, LIST_PROPS, PinnedSection } from '../components/Screen';
+import { EmptyState, ErrorState } from '../components/EmptyState';
+import { FormScreen } from '../components/Screen';
+import { LIST_PROPS, PinnedSection } from '../components/scrolling';
 import { SearchField } from '../components/SearchField';
-import { EmptyState, ErrorState, Skeleton } from '../components/states';
+import { Skeleton } from '../components/Skeleton';
+import { useIsOnline } from '../device/statusHooks';
 import { useDeviceQuery } from '../device/useDeviceQuery';
 import { getReasonText } from '../errors/getErrorText';
 import { useServices } from '../ServicesContext';
@@ -22,7 +24,7 @@ export function PlaceSearchScreen(): ReactNode {
   const { device, region } = useServices();
   const choosePlace = useChoosePlace();
   const isOnline = useIsOnline();
-  const { access, remedy } = useLocationAccess();
+  const { access, recoveryAction } = useLocationAccess();
   const canLocate = access === 'granted' || access === 'approximate';
   const position = useDeviceQuery('position', device.location.getCurrentPosition, canLocate).data;
   const origin = position ?? region.center;
@@ -67,7 +69,7 @@ export function PlaceSearchScreen(): ReactNode {
             icon="navigate"
             tone="neutral"
             message={`Distances are from the centre of ${region.name}.`}
-            action={remedy && { ...remedy, label: 'Use my location' }}
+            action={recoveryAction && { ...recoveryAction, label: 'Use my location' }}
           />
         )}
       </PinnedSection>

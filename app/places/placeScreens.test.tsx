@@ -17,7 +17,7 @@ async function openSearch(phone = createPhone()) {
   return phone;
 }
 
-async function searchFor(text: string) {
+async function enterSearchQuery(text: string) {
   await typeText('Search places or addresses', text);
   await advanceTime(200);
 }
@@ -25,7 +25,7 @@ async function searchFor(text: string) {
 test('a result has its name, category, address and distance', async () => {
   await openSearch();
 
-  await searchFor('cafe');
+  await enterSearchQuery('cafe');
 
   ['Café Brasilero', 'Café · Ituzaingó 1447, Montevideo', '1.2 km'].forEach(expectText);
 });
@@ -33,7 +33,7 @@ test('a result has its name, category, address and distance', async () => {
 test("the search is sent with the user's position", async () => {
   const { backend } = await openSearch();
 
-  await searchFor('  cafe ');
+  await enterSearchQuery('  cafe ');
 
   const { lat, lon } = createPosition({ offsetNorthM: 1_200 });
   expect(backend.getInputs('searchPlaces')).toEqual([{ q: 'cafe', lat, lon }]);
@@ -44,7 +44,7 @@ test('without location permission, the origin of the distances is named', async 
   phone.permissions.location = 'blocked';
   await openSearch(phone);
 
-  await searchFor('cafe');
+  await enterSearchQuery('cafe');
 
   expectText('Distances are from the centre of Montevideo.');
 });
@@ -55,7 +55,7 @@ test.each([
 ])('the query %s shows "%s"', async (query, message) => {
   await openSearch();
 
-  await searchFor(query);
+  await enterSearchQuery(query);
 
   expectText(message);
 });
@@ -71,7 +71,7 @@ test('offline it says that search needs a connection', async () => {
 test('a failed search can be retried', async () => {
   const { backend } = await openSearch();
   backend.network = 'offline';
-  await searchFor('cafe');
+  await enterSearchQuery('cafe');
   backend.network = 'online';
 
   await pressControls('Try again');

@@ -4,7 +4,8 @@ import { Banner } from '../components/Banner';
 import { ListCard } from '../components/Card';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
-import { FormScreen, ScrollBody } from '../components/Screen';
+import { FormScreen } from '../components/Screen';
+import { ScrollBody } from '../components/scrolling';
 import { useServices } from '../ServicesContext';
 
 const CREDITS = [

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { PRIVACY_SECTIONS } from '../../domain/privacyNotice';
 import { AppText } from '../components/AppText';
 import { Card, CARD_PADDING } from '../components/Card';
-import { FormScreen, ScrollBody } from '../components/Screen';
+import { FormScreen } from '../components/Screen';
+import { ScrollBody } from '../components/scrolling';
 
 export function PrivacyScreen(): ReactNode {
   return (

@@ -8,11 +8,12 @@ import { Avatar, getAvatarProps } from '../components/Avatar';
 import { ListCard, SectionTitle } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { AppearanceChoice } from './components/AppearanceChoice';
-import { PermissionsCard } from './components/PermissionsCard';
 import { useOverlays } from '../components/overlays/OverlayContext';
-import { ScrollBody, TabScreen } from '../components/Screen';
+import { TabScreen } from '../components/Screen';
+import { ScrollBody } from '../components/scrolling';
 import { useStackNavigation } from '../navigation/routes';
 import { useServices } from '../ServicesContext';
+import { PermissionsCard } from './components/PermissionsCard';
 import { SharingBar } from '../sharing/components/SharingBar';
 
 export function SettingsScreen(): ReactNode {

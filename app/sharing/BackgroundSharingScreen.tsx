@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getMeetingName } from '../../domain/meeting';
+import { useStatusTime } from '../backend/useNow';
 import { ArtworkScreen } from '../components/ArtworkScreen';
 import { Button } from '../components/Button';
 import { ListCard } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { useFormatter } from '../locale/FormatterContext';
-import { useMeeting, useStatusTime } from '../meetings/hooks/useMeetings';
+import { useMeeting } from '../meetings/hooks/useMeetings';
 import type { ScreenProps } from '../navigation/routes';
 import { useServices } from '../ServicesContext';
 

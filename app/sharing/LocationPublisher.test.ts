@@ -11,7 +11,7 @@ import {
   changeStatus,
   flushPromises,
   listRequestNames,
-  moveTo,
+  deliverPositionAt,
   startSharing,
 } from '../../tests/support/sharing';
 import { toPosition } from '../device/toPosition';
@@ -23,7 +23,7 @@ test('S1: after leaving meeting A and sharing in B, only B gets a fix', async ()
   phone.backend.setDocuments({ meetings: [meetingB] });
   await changeIntent(phone, meetingB, 'share');
 
-  await moveTo(phone, 100);
+  await deliverPositionAt(phone, 100);
 
   expect(phone.backend.attemptedFixes).toMatchObject([{ meetingId: 'b' }]);
 });
@@ -33,8 +33,8 @@ test('S2: a meeting that ends in the background stops sharing after one refused 
   await changeStatus(phone, { isForeground: false });
   phone.backend.endMeeting(MEETING_ID);
 
-  await moveTo(phone, 1_000);
-  await moveTo(phone, 2_000);
+  await deliverPositionAt(phone, 1_000);
+  await deliverPositionAt(phone, 2_000);
 
   expect(listRequestNames(phone)).toEqual(['writeFix', 'fetchMeeting']);
   expect(phone.services.shareStore.state.pendingPosition).toBeUndefined();
@@ -45,7 +45,7 @@ describe('S3: a pause while offline', () => {
   async function pauseOffline() {
     const phone = await startSharing();
     await changeStatus(phone, { isOnline: false });
-    await moveTo(phone, 1_000);
+    await deliverPositionAt(phone, 1_000);
     await changeIntent(phone, createMeeting(), 'pause');
     return phone;
   }
@@ -82,7 +82,7 @@ test('S4: of 40 positions recorded offline, only the last is written', async () 
 test('S5: a position 60 m from the place with an accuracy of 1,500 m is dropped', async () => {
   const phone = await startSharing();
 
-  await moveTo(phone, 60, 1_500);
+  await deliverPositionAt(phone, 60, 1_500);
 
   expect(listRequestNames(phone)).toEqual([]);
 });
@@ -93,7 +93,7 @@ test.each([
 ])('S6: standing still for five minutes sends %s %d times', async (name, expectedCount) => {
   const phone = await startSharing();
 
-  for (let second = 0; second < 300; second += 1) await moveTo(phone, 1_000);
+  for (let second = 0; second < 300; second += 1) await deliverPositionAt(phone, 1_000);
 
   expect(phone.backend.getInputs(name)).toHaveLength(expectedCount);
 });
@@ -126,7 +126,7 @@ test.each([3, -3])(
     phone.backend.clockOffsetMs = offsetMinutes * MINUTE_MS;
     await startSharing([createMeeting()], phone);
 
-    await moveTo(phone, 1_000);
+    await deliverPositionAt(phone, 1_000);
 
     expect(phone.backend.storedFixes).toMatchObject([{ recordedAt: phone.backend.now }]);
   },
@@ -154,7 +154,7 @@ test('a fresh position is published as soon as sharing starts', async () => {
 test('one subscription serves two meetings', async () => {
   const phone = await startSharing([createMeeting({ id: 'a' }), createMeeting({ id: 'b' })]);
 
-  await moveTo(phone, 1_000);
+  await deliverPositionAt(phone, 1_000);
 
   expect(phone.systemCalls).toEqual(['start tracking']);
   expect(phone.backend.storedFixes).toMatchObject([{ meetingId: 'a' }, { meetingId: 'b' }]);
@@ -166,7 +166,7 @@ test('a scheduled meeting gets no fix while another is active', async () => {
     createScheduledMeeting({ id: 'b' }),
   ]);
 
-  await moveTo(phone, 1_000);
+  await deliverPositionAt(phone, 1_000);
 
   expect(phone.backend.attemptedFixes).toMatchObject([{ meetingId: 'a' }]);
 });
@@ -183,7 +183,7 @@ test('tracking stops at expiresAt, also offline and in the background', async ()
   const phone = await startSharing([createMeeting({ expiresAt: Date.now() + 1_000 })]);
   await changeStatus(phone, { isOnline: false, isForeground: false });
 
-  await moveTo(phone, 1_000);
+  await deliverPositionAt(phone, 1_000);
 
   expect([phone.isTracking, phone.backend.attemptedFixes]).toEqual([false, []]);
 });
@@ -193,8 +193,8 @@ test('a phone in the background learns of a later end from computeEta', async ()
   await changeStatus(phone, { isForeground: false });
   phone.backend.updateMeeting(MEETING_ID, { expiresAt: Date.now() + HOUR_MS });
 
-  await moveTo(phone, 1_000);
-  await moveTo(phone, 2_000);
+  await deliverPositionAt(phone, 1_000);
+  await deliverPositionAt(phone, 2_000);
 
   expect(phone.backend.storedFixes).toHaveLength(2);
 });
@@ -213,7 +213,7 @@ test('a callback returns after 10 s when its write stalls', async () => {
 test('a pause does not wait for a stalled write', async () => {
   const phone = await startSharing();
   phone.backend.network = 'stalled';
-  await moveTo(phone, 1_000);
+  await deliverPositionAt(phone, 1_000);
   phone.backend.network = 'online';
 
   await changeIntent(phone, createMeeting(), 'pause');
@@ -225,7 +225,7 @@ test('sharing stops when another phone takes over', async () => {
   const phone = await startSharing();
   phone.backend.updateMeeting(MEETING_ID, { shareIdByUserId: { sam: 'other-phone' } });
 
-  await moveTo(phone, 1_000);
+  await deliverPositionAt(phone, 1_000);
 
   expect(phone.isTracking).toBe(false);
 });
@@ -243,12 +243,12 @@ test.each([HOUR_MS, -HOUR_MS])(
   'publishing recovers after the device clock jumps by %d ms',
   async (jumpMs) => {
     const phone = await startSharing();
-    await moveTo(phone, 1_000);
+    await deliverPositionAt(phone, 1_000);
     jest.setSystemTime(Date.now() + jumpMs);
     phone.backend.clockOffsetMs = -jumpMs;
 
-    await moveTo(phone, 2_000);
-    const { lat } = await moveTo(phone, 3_000);
+    await deliverPositionAt(phone, 2_000);
+    const { lat } = await deliverPositionAt(phone, 3_000);
 
     expect(phone.backend.storedFixes.at(-1)).toMatchObject({ lat, recordedAt: phone.backend.now });
   },

@@ -5,8 +5,10 @@ import type { ShareStore } from './ShareStore';
 import { hasRefusalReason } from '../../domain/errors';
 import { isAccurate, shouldComputeEta, type Position } from '../../domain/fix';
 import type { Meeting } from '../../domain/meeting';
+import { applyTimeout } from '../backend/applyTimeout';
 import type { Backend } from '../backend/backend';
-import { applyTimeout, coalesceCalls, isAccessLost } from '../backend/requests';
+import { coalesceCalls } from '../backend/coalesceCalls';
+import { isAccessLost } from '../backend/requestErrors';
 import type { ServerClock } from '../backend/ServerClock';
 
 export interface PublisherState {

@@ -1,9 +1,14 @@
 import { MINUTE_MS } from '../../domain/time';
-import { changeStatus, flushPromises, moveTo, startSharing } from '../../tests/support/sharing';
+import {
+  changeStatus,
+  flushPromises,
+  deliverPositionAt,
+  startSharing,
+} from '../../tests/support/sharing';
 
 async function returnAfterSilence(silenceMs: number) {
   const phone = await startSharing();
-  await moveTo(phone, 1_000);
+  await deliverPositionAt(phone, 1_000);
   await changeStatus(phone, { isForeground: false });
   await jest.advanceTimersByTimeAsync(silenceMs);
   await changeStatus(phone, { isForeground: true });
@@ -21,7 +26,7 @@ test.each([
 
 test.each([
   [2 * MINUTE_MS - 1, 'good'],
-  [2 * MINUTE_MS, 'silent'],
+  [2 * MINUTE_MS, 'none'],
 ])('S11: after %d ms of further silence the signal is %s', async (silenceMs, signal) => {
   const { tracker } = (await returnAfterSilence(2 * MINUTE_MS)).services;
 

@@ -3,18 +3,18 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ShareStore } from './ShareStore';
 import { isAccurate, type Position } from '../../domain/fix';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
-import { coalesceCalls } from '../backend/requests';
+import { coalesceCalls } from '../backend/coalesceCalls';
 import type { DeviceStatus, LocationAccess, LocationService } from '../device/device';
 
-const SILENCE_TIMEOUT_MS = 2 * MINUTE_MS;
+const INACTIVITY_TIMEOUT_MS = 2 * MINUTE_MS;
 const WEAK_SIGNAL_TIMEOUT_MS = 30 * SECOND_MS;
 
 export interface TrackerState {
   /** `undefined` until it has been read. */
   access?: LocationAccess;
   isTracking: boolean;
-  /** `weak`: positions are too inaccurate to publish. `silent`: none arrive despite a restart. */
-  signal: 'good' | 'weak' | 'silent';
+  /** `weak`: positions are too inaccurate to publish. `none`: no positions arrive despite a restart. */
+  signal: 'good' | 'weak' | 'none';
 }
 
 /** Runs the one location subscription exactly while some meeting needs it. */
@@ -68,7 +68,7 @@ export class LocationTracker {
       const { access } = this.store.getState();
       // Tracking that stops in the background cannot start again there, so lost access waits.
       const isAccessMissing = isForeground && access !== undefined && access !== 'granted';
-      const isSilent = Date.now() - this.lastActivityAt >= SILENCE_TIMEOUT_MS;
+      const isInactive = Date.now() - this.lastActivityAt >= INACTIVITY_TIMEOUT_MS;
 
       if (!this.shareStore.findLiveShare() || isAccessMissing) {
         if (isRegistered) await this.location.stopTracking();
@@ -77,7 +77,7 @@ export class LocationTracker {
       } else if (
         isForeground &&
         access === 'granted' &&
-        (!isRegistered || isSilent || this.isRestartDue)
+        (!isRegistered || isInactive || this.isRestartDue)
       ) {
         if (isRegistered) await this.location.stopTracking();
         await this.startTracking();
@@ -86,7 +86,7 @@ export class LocationTracker {
       }
     } catch {
       // The next callback or foreground check tries again.
-      this.store.setState({ isTracking: false, signal: 'silent' });
+      this.store.setState({ isTracking: false, signal: 'none' });
     }
   }
 
@@ -94,7 +94,7 @@ export class LocationTracker {
     await this.location.startTracking();
     this.store.setState({
       isTracking: true,
-      signal: this.hasPositionSinceStart ? 'good' : 'silent',
+      signal: this.hasPositionSinceStart ? 'good' : 'none',
     });
     this.isRestartDue = false;
     this.hasPositionSinceStart = false;

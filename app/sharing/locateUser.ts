@@ -1,7 +1,7 @@
 import { RefusalError } from '../../domain/errors';
 import { isAccurate } from '../../domain/fix';
 import { pickCoordinates, type Coordinates } from '../../domain/geo';
-import { applyTimeout } from '../backend/requests';
+import { applyTimeout } from '../backend/applyTimeout';
 import type { Services } from '../createServices';
 import { canPrompt } from '../device/permission';
 

@@ -35,14 +35,14 @@ test.each([
   ['approximate', /Turn on Precise Location/, 'Open Settings', 'open app settings'],
   ['services-off', /services are turned off/, 'Turn on', 'open location settings'],
 ] as const)(
-  'with location %s, a banner names the cause and offers the remedy',
-  async (access, cause, remedy, systemCall) => {
+  'with location %s, a banner names the cause and offers the recovery action',
+  async (access, cause, recoveryAction, systemCall) => {
     const phone = createMeetingPhone();
     phone.permissions.location = access;
     await openMap(await launchApp(phone));
     expectText(cause);
 
-    await pressControls(remedy);
+    await pressControls(recoveryAction);
 
     expect(phone.systemCalls).toContain(systemCall);
   },
@@ -111,7 +111,7 @@ describe('background permission', () => {
   function shareWithoutBackgroundPermission(meeting = createMeeting()) {
     const phone = createMeetingPhone(meeting);
     phone.permissions.background = 'undetermined';
-    phone.promptAnswer = 'blocked';
+    phone.promptResult = 'blocked';
     return shareFromMap(phone);
   }
 
@@ -199,7 +199,7 @@ describe.each([
     requestNames: ['setSharing', 'setPushToken'],
   },
 ])('$action while offline', ({ labels, text, requestNames }) => {
-  async function actOffline() {
+  async function performActionOffline() {
     const phone = await shareFromMap();
     await runAndSettle(() => phone.setStatus({ isOnline: false }));
     await pressControls(...labels);
@@ -208,17 +208,17 @@ describe.each([
   }
 
   test('stops tracking at the tap', async () => {
-    expect((await actOffline()).isTracking).toBe(false);
+    expect((await performActionOffline()).isTracking).toBe(false);
   });
 
   test('survives a restart', async () => {
-    await relaunchApp(await actOffline());
+    await relaunchApp(await performActionOffline());
 
     expectText(text);
   });
 
   test('reaches the server on reconnection', async () => {
-    const phone = await actOffline();
+    const phone = await performActionOffline();
     await relaunchApp(phone);
 
     await runAndSettle(() => phone.setStatus({ isOnline: true }));

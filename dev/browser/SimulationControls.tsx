@@ -35,7 +35,7 @@ const SWITCHES: { title: string; field: keyof Simulation; options: Record<string
   { title: 'Address book', field: 'contactCount', options: { Small: 40, '5,000 contacts': 5_000 } },
   {
     title: 'Answer to prompts',
-    field: 'promptAnswer',
+    field: 'promptResult',
     options: { Grant: 'granted', Deny: 'denied' },
   },
 ];

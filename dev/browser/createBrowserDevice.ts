@@ -20,7 +20,7 @@ type PermissionName = 'locationAccess' | `${'background' | 'contacts' | 'notific
 const { getState, setState } = simulation;
 
 async function answerPrompt(name: PermissionName): Promise<void> {
-  if (canPrompt(getState()[name])) setState({ [name]: getState().promptAnswer });
+  if (canPrompt(getState()[name])) setState({ [name]: getState().promptResult });
 }
 
 async function openTarget(openedTarget: string): Promise<void> {

@@ -13,7 +13,7 @@ export interface Simulation extends DeviceStatus {
   contactsPermission: PermissionState | 'limited';
   notificationPermission: PermissionState;
   /** How the simulated user answers each system prompt. */
-  promptAnswer: PermissionState;
+  promptResult: PermissionState;
   position: Waypoint;
   accuracyM: number;
   /** Consumed one per second. */
@@ -36,7 +36,7 @@ export const simulation = createStore<Simulation>()(
       backgroundPermission: 'granted',
       contactsPermission: 'granted',
       notificationPermission: 'granted',
-      promptAnswer: 'granted',
+      promptResult: 'granted',
       position: offsetCoordinates(region.center, { northM: 1_800, eastM: 1_900 }),
       accuracyM: 10,
       waypoints: [],

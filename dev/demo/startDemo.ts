@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { Place } from '../../domain/place';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/time';
 import type { EmulatorAddress } from '../emulatorSettings';
-import { warmUpFunctions } from '../launcher/emulators';
+import { warmUpFunctions } from '../launcher/warmUpFunctions';
 import { SimulatedPhone } from '../simulation/SimulatedPhone';
 import { GUEST_LOGIN, ORGANIZER_LOGIN } from '../testLogins';
 import { FRIENDS } from './friends';

@@ -2,7 +2,7 @@ import '../functions/disableMetadataProbe';
 
 import { getApps, initializeApp } from 'firebase-admin/app';
 
-import { LOOPBACK_HOST, PROJECT_ID, type Ports } from '../emulatorSettings';
+import { getEmulatorProjectUrl, LOOPBACK_HOST, PROJECT_ID, type Ports } from '../emulatorSettings';
 
 /** Points the Admin SDK of this process at the emulators. */
 export function connectAdminApp(ports: Ports, projectId = PROJECT_ID): void {
@@ -13,6 +13,6 @@ export function connectAdminApp(ports: Ports, projectId = PROJECT_ID): void {
 }
 
 export async function clearDatabase(ports: Ports, projectId = PROJECT_ID): Promise<void> {
-  const projectUrl = `http://${LOOPBACK_HOST}:${ports.firestore}/emulator/v1/projects/${projectId}`;
+  const projectUrl = getEmulatorProjectUrl(ports, projectId);
   await fetch(`${projectUrl}/databases/(default)/documents`, { method: 'DELETE' });
 }

@@ -9,19 +9,8 @@ import path from 'node:path';
 import * as esbuild from 'esbuild';
 
 import { getBundleOptions } from '../../functions/bundleOptions';
-import {
-  getFunctionUrl,
-  LOOPBACK_HOST,
-  PROJECT_ID,
-  type EmulatorAddress,
-  type Ports,
-} from '../emulatorSettings';
+import { LOOPBACK_HOST, PROJECT_ID, type EmulatorAddress } from '../emulatorSettings';
 import { REPOSITORY_ROOT, writeEmulatorProject } from './emulatorProject';
-
-/** An unsigned ID token without an account: a callable connects to Firestore, then refuses it. */
-const WARM_UP_TOKEN = [{ alg: 'none' }, { sub: 'warm-up' }, '']
-  .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
-  .join('.');
 
 interface RunningEmulators {
   logPath: string;
@@ -100,19 +89,4 @@ export async function startEmulators(
 
   await waitUntilReady(firebaseProcess);
   return { logPath, watchFunctions: () => bundler.watch(), stopEmulators };
-}
-
-/** The emulator starts one worker per function on its first request, which takes seconds. */
-export async function warmUpFunctions(ports: Ports, functionNames: string[]): Promise<void> {
-  const remainingNames = functionNames.values();
-  async function requestRemaining(): Promise<void> {
-    for (const name of remainingNames) {
-      await fetch(getFunctionUrl({ host: LOOPBACK_HOST, ports }, name), {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${WARM_UP_TOKEN}` },
-        body: JSON.stringify({ data: {} }),
-      });
-    }
-  }
-  await Promise.all([requestRemaining(), requestRemaining(), requestRemaining()]);
 }

@@ -1,5 +1,10 @@
 import type { Eta } from '../../domain/eta';
-import { getDistanceM, type Coordinates } from '../../domain/geo';
+import {
+  getDistanceM,
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+  type Coordinates,
+} from '../../domain/geo';
 import { decodeRoute } from '../../domain/route';
 
 /** Faster than life, so that movement is visible at city scale. */
@@ -8,8 +13,9 @@ const SPEED_FACTOR = 3;
 export type Waypoint = Coordinates & { heading?: number };
 
 function getHeading(from: Coordinates, to: Coordinates): number {
-  const eastward = (to.lon - from.lon) * Math.cos((from.lat * Math.PI) / 180);
-  return ((Math.atan2(eastward, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
+  const eastM = (to.lon - from.lon) * getMetersPerLongitudeDegree(from.lat);
+  const northM = (to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE;
+  return ((Math.atan2(eastM, northM) * 180) / Math.PI + 360) % 360;
 }
 
 /** One waypoint per second of travel along the ETA's route, ending at `destination`. */

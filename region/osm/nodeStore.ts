@@ -1,3 +1,5 @@
+import { bisectLeft } from 'd3-array';
+
 import type { Position } from '../geometry';
 import { UNITS_PER_DEGREE, type OsmNode } from './osmTypes';
 
@@ -34,16 +36,10 @@ export class NodeStore {
 
   /** Marks the node as used. A clipped extract lacks the nodes outside its bounds. */
   resolveNode(id: number): Position | undefined {
-    let lowIndex = 0;
-    let highIndex = this.nodeCount - 1;
-    while (lowIndex < highIndex) {
-      const middleIndex = (lowIndex + highIndex) >>> 1;
-      if (this.ids[middleIndex]! < id) lowIndex = middleIndex + 1;
-      else highIndex = middleIndex;
-    }
-    if (this.ids[lowIndex] !== id) return undefined;
-    this.unusedFlags[lowIndex] = 0;
-    return [this.lons[lowIndex]! / UNITS_PER_DEGREE, this.lats[lowIndex]! / UNITS_PER_DEGREE];
+    const index = bisectLeft(this.ids, id, 0, this.nodeCount);
+    if (this.ids[index] !== id) return undefined;
+    this.unusedFlags[index] = 0;
+    return [this.lons[index]! / UNITS_PER_DEGREE, this.lats[index]! / UNITS_PER_DEGREE];
   }
 
   /** The fraction of nodes that have no tags and were never resolved. */

@@ -1,11 +1,7 @@
+import { polygonContains } from 'd3-polygon';
+
 import type { Coordinates } from '../../domain/geo';
-import {
-  convertToCoordinates,
-  getBounds,
-  getBoundsCenter,
-  isInsideRing,
-  type Position,
-} from '../geometry';
+import { convertToCoordinates, getBounds, getBoundsCenter, type Position } from '../geometry';
 import type { OsmGeometry } from './osmTypes';
 
 /** The point, the line, or the outer rings of an area. */
@@ -23,7 +19,7 @@ export function getCenter(geometry: OsmGeometry): Coordinates {
 
 export function containsPoint(geometry: OsmGeometry, { lon, lat }: Coordinates): boolean {
   if (geometry.type !== 'MultiPolygon') return false;
-  const isAroundPoint = (ring: Position[]): boolean => isInsideRing([lon, lat], ring);
+  const isAroundPoint = (ring: Position[]): boolean => polygonContains(ring, [lon, lat]);
   return geometry.coordinates.some(
     ([outerRing, ...holes]) => isAroundPoint(outerRing) && !holes.some(isAroundPoint),
   );

@@ -1,4 +1,5 @@
-import { assemblePolygons, type Bounds, type Position } from '../geometry';
+import type { Bounds } from '../../domain/bounds';
+import { assemblePolygons, type Position } from '../geometry';
 import { isClosedWay, joinWays } from './joinWays';
 import { NodeStore } from './nodeStore';
 import type { OsmElement, OsmFeature, OsmGeometry, OsmRelation, OsmWay, Tags } from './osmTypes';

@@ -1,20 +1,19 @@
 import { createHash } from 'node:crypto';
 
+import { group, least, pairs } from 'd3-array';
+
 import type { LocalityIndex } from './localityIndex';
 import type { AddressPoint, PlaceSources } from './placeSources';
 import { getDistanceM, pickCoordinates, type Coordinates } from '../../domain/geo';
 import { MAX_PLACE_NAME_LENGTH } from '../../domain/limits';
 import type { PlaceCategory } from '../../domain/placeCategory';
 import { truncateText } from '../../domain/text';
-import { groupItems } from '../../functions/src/places/groupItems';
 import { createSearchEntry, encodePoints, type Street } from '../../functions/src/places/placeData';
 import { getComparisonKey } from '../../functions/src/places/searchTerms';
-import { findMinimum } from '../findMinimum';
 import {
   convertToCoordinates,
   getBounds,
   getBoundsCenter,
-  getSegments,
   interpolatePosition,
   type Position,
 } from '../geometry';
@@ -44,7 +43,7 @@ export function parseHouseNumbers(tagValue: string): string[] {
 }
 
 function samplePath(line: Position[]): Coordinates[] {
-  return getSegments(line).flatMap(([from, to]) => {
+  return pairs(line).flatMap(([from, to]) => {
     const lengthM = getDistanceM(convertToCoordinates(from), convertToCoordinates(to));
     const pointCount = Math.max(1, Math.ceil(lengthM / PATH_POINT_SPACING_M));
     return Array.from({ length: pointCount }, (_, index) =>
@@ -77,7 +76,7 @@ function createStreet(
       name,
       category: 'Street' satisfies PlaceCategory,
       address: locality,
-      ...pickCoordinates(findMinimum(points, (point) => getDistanceM(center, point))!),
+      ...pickCoordinates(least(points, (point) => getDistanceM(center, point))!),
     }),
     pathPoints: encodePoints(pathPoints),
     houseNumbers: [...pointByHouseNumber.keys()].join(','),
@@ -107,8 +106,8 @@ export function buildStreets(sources: PlaceSources, localities: LocalityIndex): 
       ...samplePath(getOutline(geometry)),
     );
   }
-  for (const [name, addresses] of groupItems(sources.addresses, ({ streetName }) => streetName)) {
-    const addressesByLocality = groupItems(addresses, (address) =>
+  for (const [name, addresses] of group(sources.addresses, ({ streetName }) => streetName)) {
+    const addressesByLocality = group(addresses, (address) =>
       localities.findLocality(address, address.city),
     );
     for (const [locality, localAddresses] of addressesByLocality) {

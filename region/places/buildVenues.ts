@@ -1,3 +1,5 @@
+import { group } from 'd3-array';
+
 import { parseHouseNumbers, parseStreetName } from './buildStreets';
 import type { LocalityIndex } from './localityIndex';
 import { locateVenue } from './locateVenue';
@@ -5,7 +7,6 @@ import type { PlaceSources, VenueFeature } from './placeSources';
 import { getDistanceM, type Coordinates } from '../../domain/geo';
 import type { PlaceCategory } from '../../domain/placeCategory';
 import { AddressIndex } from '../../functions/src/places/addressIndex';
-import { groupItems } from '../../functions/src/places/groupItems';
 import {
   createSearchEntry,
   type SearchEntry,
@@ -91,7 +92,7 @@ export function buildVenues(
     return nearestAddress ? `${nearestAddress.name}, ${nearestAddress.address}` : locality;
   }
 
-  const featuresByName = groupItems(sources.venues, ({ name }) => getComparisonKey(name));
+  const featuresByName = group(sources.venues, ({ name }) => getComparisonKey(name));
   return [...featuresByName.values()].flatMap(mergeDuplicates).map((venue) => {
     const { id, name, category, tags } = venue;
     const point = locateVenue(venue, sources, addressIndex);

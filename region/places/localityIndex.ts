@@ -1,11 +1,11 @@
+import { group, least } from 'd3-array';
+
 import type { Boundary, PlaceSources, Settlement } from './placeSources';
+import { isInsideBounds } from '../../domain/bounds';
 import { getDistanceM, type Coordinates } from '../../domain/geo';
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
-import { isInsideBounds } from '../../domain/region';
 import { truncateText } from '../../domain/text';
-import { groupItems } from '../../functions/src/places/groupItems';
 import { PointIndex } from '../../functions/src/places/pointIndex';
-import { findMinimum } from '../findMinimum';
 import { containsPoint } from '../osm/osmGeometry';
 
 /** A rarer `addr:city` that names no mapped settlement is taken for a misspelling. */
@@ -30,7 +30,7 @@ export class LocalityIndex {
       ({ tags }) => tags.admin_level === MUNICIPALITY_ADMIN_LEVEL,
     );
     const settlementNames = new Set(settlements.map(({ name }) => name));
-    const addressesByCity = groupItems(addresses, ({ city = '' }) => city);
+    const addressesByCity = group(addresses, ({ city = '' }) => city);
     for (const [city, { length: addressCount }] of addressesByCity) {
       const locality = truncateText(city, MAX_LABEL_LENGTH);
       if (locality && (addressCount >= MIN_CITY_ADDRESS_COUNT || settlementNames.has(locality))) {
@@ -65,7 +65,7 @@ export class LocalityIndex {
     return (
       this.localityByCity.get(neighborCity) ??
       this.municipalities.find(isAroundPoint)?.name ??
-      findMinimum(this.settlements, getRelativeDistance)?.name ??
+      least(this.settlements, getRelativeDistance)?.name ??
       this.regionName
     );
   }

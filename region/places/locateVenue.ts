@@ -1,16 +1,17 @@
+import { greatest, least } from 'd3-array';
 import polylabel from 'polylabel';
 
+import type { NamedFeature, PlaceSources } from './placeSources';
 import {
   getDistanceM,
+  getMetersPerLongitudeDegree,
   METERS_PER_LATITUDE_DEGREE,
   pickCoordinates,
   type Coordinates,
 } from '../../domain/geo';
 import { ARRIVAL_RADIUS_M } from '../../domain/limits';
 import type { AddressIndex } from '../../functions/src/places/addressIndex';
-import { findMinimum } from '../findMinimum';
-import { convertToCoordinates, getSignedArea, type Polygon, type Position } from '../geometry';
-import type { NamedFeature, PlaceSources } from './placeSources';
+import { convertToCoordinates, getRingArea, type Polygon, type Position } from '../geometry';
 import { containsPoint, getOutline } from '../osm/osmGeometry';
 
 const INTERIOR_POINT_PRECISION_M = 2;
@@ -21,7 +22,7 @@ function findInteriorPoint(
   referenceLat: number,
 ): { point: Coordinates; outlineDistanceM: number } {
   const latScale = METERS_PER_LATITUDE_DEGREE;
-  const lonScale = latScale * Math.cos((referenceLat * Math.PI) / 180);
+  const lonScale = getMetersPerLongitudeDegree(referenceLat);
   const ringsM = polygon.map((ring) =>
     ring.map(([lon, lat]): Position => [lon * lonScale, lat * latScale]),
   );
@@ -36,9 +37,9 @@ function findMainTerminal(
   airport: NamedFeature,
   terminals: NamedFeature[],
 ): NamedFeature | undefined {
-  return findMinimum(
+  return greatest(
     terminals.filter(({ center }) => containsPoint(airport.geometry, center)),
-    ({ geometry }) => -Math.abs(getSignedArea(getOutline(geometry))),
+    ({ geometry }) => getRingArea(getOutline(geometry)),
   );
 }
 
@@ -59,7 +60,7 @@ export function locateVenue(
 
   const { point, outlineDistanceM } = findInteriorPoint(geometry.coordinates[0]!, center.lat);
   const findNearestVertex = (vertices: Position[]): Coordinates | undefined =>
-    findMinimum(vertices.map(convertToCoordinates), (vertex) => getDistanceM(point, vertex));
+    least(vertices.map(convertToCoordinates), (vertex) => getDistanceM(point, vertex));
   const findEntrance = (kind: string): Coordinates | undefined =>
     findNearestVertex(
       getOutline(geometry).filter((vertex) => sources.entranceKinds.get(String(vertex)) === kind),

@@ -1,9 +1,10 @@
+import { getVenueCategory } from './venueCategory';
+import type { Bounds } from '../../domain/bounds';
 import type { Coordinates } from '../../domain/geo';
 import { MAX_LABEL_LENGTH, MAX_PLACE_NAME_LENGTH } from '../../domain/limits';
 import type { PlaceCategory } from '../../domain/placeCategory';
 import { truncateText } from '../../domain/text';
-import { getBounds, type Bounds } from '../geometry';
-import { getVenueCategory } from './venueCategory';
+import { getBounds } from '../geometry';
 import { getCenter, getOutline } from '../osm/osmGeometry';
 import type { OsmFeature } from '../osm/osmTypes';
 import { createTagLookup } from '../osm/tagTable';

@@ -1,5 +1,7 @@
-import { findMinimum } from '../findMinimum';
-import { getCorners, WORLD_BOUNDS } from '../geometry';
+import { greatest } from 'd3-array';
+
+import { getCorners } from '../../domain/bounds';
+import { WORLD_BOUNDS } from '../geometry';
 import { encodeExtract } from '../osm/encodeExtract';
 import type { OsmFeature, OsmNode } from '../osm/osmTypes';
 
@@ -18,7 +20,7 @@ export class CountryCounter {
   }
 
   getCountryCode(): string | undefined {
-    return findMinimum([...this.countByCode], ([, count]) => -count)?.[0];
+    return greatest(this.countByCode, ([, count]) => count)?.[0];
   }
 }
 

@@ -2,14 +2,13 @@ import { Compression, S2PMTilesWriter, TileType } from 's2-pmtiles';
 import { FileWriter } from 's2-pmtiles/file';
 
 import type { Region } from '../../domain/region';
+import { MAX_REGION_ZOOM, MAX_WORLD_ZOOM, MIN_REGION_ZOOM } from '../../domain/tileZooms';
 import { WORLD_BOUNDS, type Position } from '../geometry';
 import { buildOceanPolygons } from './ocean';
-import { getTileFeatures, MAX_REGION_ZOOM, MIN_REGION_ZOOM } from './shortbread';
+import { getTileFeatures } from './shortbread';
 import { TileSet } from './tileSet';
 import { loadWorldOutline } from './worldOutline';
 import type { OsmFeature } from '../osm/osmTypes';
-
-const MAX_WORLD_ZOOM = 4;
 
 /** Collects the region's features, then writes them and the world outline to a PMTiles archive. */
 export class MapBuilder {

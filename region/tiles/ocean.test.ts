@@ -1,4 +1,4 @@
-import { getSignedArea, type Position } from '../geometry';
+import { getRingArea, type Position } from '../geometry';
 import { buildOceanPolygons } from './ocean';
 
 const BOUNDS = { west: 0, south: 0, east: 10, north: 10 };
@@ -9,7 +9,7 @@ function getRingAreas(...coastlines: string[]) {
     text.split(' ').map((pair) => pair.split(',').map(Number) as Position),
   );
   return buildOceanPolygons(lines, BOUNDS).map((polygon) =>
-    polygon.map((ring) => Math.round(Math.abs(getSignedArea(ring)))),
+    polygon.map((ring) => Math.round(getRingArea(ring))),
   );
 }
 

@@ -1,12 +1,7 @@
-import {
-  assemblePolygons,
-  getCorners,
-  getSegments,
-  interpolatePosition,
-  type Bounds,
-  type Polygon,
-  type Position,
-} from '../geometry';
+import { least, pairs } from 'd3-array';
+
+import { getBoundsRing, getCorners, type Bounds } from '../../domain/bounds';
+import { assemblePolygons, interpolatePosition, type Polygon, type Position } from '../geometry';
 
 const SIDE_COUNT = 4;
 
@@ -34,7 +29,7 @@ function projectOntoBorder(
     { distance: lat - south, position: [lon, south], offset: 3 - eastFraction },
     { distance: lon - west, position: [west, lat], offset: 3 + northFraction },
   ];
-  return projections.reduce((nearest, next) => (next.distance < nearest.distance ? next : nearest));
+  return least(projections, ({ distance }) => distance)!;
 }
 
 /** Splits a segment so that each part lies wholly inside or wholly outside `bounds`. */
@@ -46,7 +41,7 @@ function splitSegment([from, to]: [Position, Position], bounds: Bounds): [Positi
     .filter((fraction) => fraction > 0 && fraction < 1)
     .sort((first, second) => first - second)
     .map((fraction) => interpolatePosition(from, to, fraction));
-  return getSegments([from, ...crossings, to]);
+  return pairs([from, ...crossings, to]);
 }
 
 /** Rotates a ring, or extends a line that stops short, so that neither end is inside `bounds`. */
@@ -62,7 +57,7 @@ function moveEndsOutside(coastline: Position[], bounds: Bounds): Position[] {
 
 /** The sections of `coastline` inside `bounds`; each runs from border to border. */
 function clipCoastline(coastline: Position[], bounds: Bounds): Position[][] {
-  const segments = getSegments(moveEndsOutside(coastline, bounds)).flatMap((segment) =>
+  const segments = pairs(moveEndsOutside(coastline, bounds)).flatMap((segment) =>
     splitSegment(segment, bounds),
   );
   const sections: Position[][] = [];
@@ -84,12 +79,11 @@ function traceBorder(
 ): { corners: Position[]; nextSection: Position[] } {
   const cornerByOffset = getCorners(bounds);
   const exitOffset = projectOntoBorder(exit, bounds).offset;
-  const { section, entryOffset } = sections
-    .map((section) => {
-      const { offset } = projectOntoBorder(section[0]!, bounds);
-      return { section, entryOffset: offset < exitOffset ? offset + SIDE_COUNT : offset };
-    })
-    .reduce((nearest, next) => (next.entryOffset < nearest.entryOffset ? next : nearest));
+  const entries = sections.map((section) => {
+    const { offset } = projectOntoBorder(section[0]!, bounds);
+    return { section, entryOffset: offset < exitOffset ? offset + SIDE_COUNT : offset };
+  });
+  const { section, entryOffset } = least(entries, (entry) => entry.entryOffset)!;
 
   const corners = [];
   for (let offset = Math.floor(exitOffset) + 1; offset < entryOffset; offset++) {
@@ -128,8 +122,5 @@ export function buildOceanPolygons(coastlines: Position[][], bounds: Bounds): Po
     }
   }
   if (sections.length > 0) return assemblePolygons(connectSections(sections, bounds), islands);
-  if (islands.length === 0) return [];
-
-  const corners = getCorners(bounds);
-  return [[[...corners, corners[0]!], ...islands]];
+  return islands.length > 0 ? [[getBoundsRing(bounds), ...islands]] : [];
 }

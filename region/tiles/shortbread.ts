@@ -1,10 +1,8 @@
 import type { Geometry } from 'geojson';
 
+import { MAX_REGION_ZOOM } from '../../domain/tileZooms';
 import type { OsmFeature } from '../osm/osmTypes';
 import { createTagLookup } from '../osm/tagTable';
-
-export const MIN_REGION_ZOOM = 6;
-export const MAX_REGION_ZOOM = 14;
 
 /** A street's name appears this many zoom levels after its line. */
 const LABEL_ZOOM_OFFSET = 3;

@@ -1,13 +1,13 @@
 import { VectorTile } from '@mapbox/vector-tile';
+import { group } from 'd3-array';
 import type { Feature } from 'geojson';
 import GeoJSONVT, { type TileCoord } from 'geojson-vt';
 import { PbfReader } from 'pbf';
 import { fromGeojsonVt, fromVectorTileJs } from 'vt-pbf';
 
-import type { Coordinates } from '../../domain/geo';
-import { groupItems } from '../../functions/src/places/groupItems';
-import type { Bounds } from '../geometry';
 import type { TileFeature } from './shortbread';
+import type { Bounds } from '../../domain/bounds';
+import type { Coordinates } from '../../domain/geo';
 
 const BATCH_FEATURE_COUNT = 500;
 
@@ -40,7 +40,7 @@ function mergeFragments(fragments: Uint8Array[]): Uint8Array {
   const partialLayers = fragments.flatMap((fragment) =>
     Object.values(new VectorTile(new PbfReader(fragment)).layers),
   );
-  const layerEntries = [...groupItems(partialLayers, ({ name }) => name)].map(([name, parts]) => {
+  const layerEntries = [...group(partialLayers, ({ name }) => name)].map(([name, parts]) => {
     const features = parts.flatMap((part) =>
       Array.from({ length: part.length }, (_, index) => part.feature(index)),
     );

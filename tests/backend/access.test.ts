@@ -4,11 +4,11 @@ import { createValidInputs } from './support/validInputs';
 import { callableSchemas, type CallableName } from '../../domain/callables';
 import type { User } from '../../domain/user';
 
-const PUBLIC_NAMES: CallableName[] = ['requestCode', 'verifyCode'];
-const USER_NAMES = (Object.keys(callableSchemas) as CallableName[]).filter(
-  (name) => !PUBLIC_NAMES.includes(name),
+const PUBLIC_CALLABLE_NAMES: CallableName[] = ['requestCode', 'verifyCode'];
+const USER_CALLABLE_NAMES = (Object.keys(callableSchemas) as CallableName[]).filter(
+  (name) => !PUBLIC_CALLABLE_NAMES.includes(name),
 );
-const ORGANIZER_NAMES: CallableName[] = [
+const ORGANIZER_CALLABLE_NAMES: CallableName[] = [
   'updateMeeting',
   'startMeeting',
   'endMeeting',
@@ -17,14 +17,18 @@ const ORGANIZER_NAMES: CallableName[] = [
   'resendInvite',
   'removeParticipant',
 ];
-const SHARING_NAMES: CallableName[] = [
+const SHARING_CALLABLE_NAMES: CallableName[] = [
   'setSharing',
   'setTravelMode',
   'computeEta',
   'estimateTravelTime',
 ];
-const JOINED_NAMES: CallableName[] = [...ORGANIZER_NAMES, ...SHARING_NAMES, 'leaveMeeting'];
-const INVITEE_NAMES: CallableName[] = ['getInvite', 'joinMeeting', 'declineInvite'];
+const JOINED_CALLABLE_NAMES: CallableName[] = [
+  ...ORGANIZER_CALLABLE_NAMES,
+  ...SHARING_CALLABLE_NAMES,
+  'leaveMeeting',
+];
+const INVITEE_CALLABLE_NAMES: CallableName[] = ['getInvite', 'joinMeeting', 'declineInvite'];
 
 let scenario: Awaited<ReturnType<typeof setUpMeeting>>;
 
@@ -44,31 +48,31 @@ async function expectRefusals(caller: User | undefined, names: CallableName[], r
 }
 
 test('a signed-out caller can only sign in', () =>
-  expectRefusals(undefined, USER_NAMES, 'signed-out'));
+  expectRefusals(undefined, USER_CALLABLE_NAMES, 'signed-out'));
 
 test('the token of a deleted account works nowhere', async () => {
   await callFunction(scenario.organizer, 'deleteAccount');
 
-  await expectRefusals(scenario.organizer, USER_NAMES, 'account-deleted');
+  await expectRefusals(scenario.organizer, USER_CALLABLE_NAMES, 'account-deleted');
 });
 
 test('a stranger cannot act in the meeting', async () =>
-  expectRefusals(await createAccount('Stan'), JOINED_NAMES, 'not-joined'));
+  expectRefusals(await createAccount('Stan'), JOINED_CALLABLE_NAMES, 'not-joined'));
 
 test('a stranger cannot see or answer an invitation', async () =>
-  expectRefusals(await createAccount('Stan'), INVITEE_NAMES, 'invite-unknown'));
+  expectRefusals(await createAccount('Stan'), INVITEE_CALLABLE_NAMES, 'invite-unknown'));
 
 test('an invitee cannot act before joining', () =>
-  expectRefusals(scenario.invitee, JOINED_NAMES, 'not-joined'));
+  expectRefusals(scenario.invitee, JOINED_CALLABLE_NAMES, 'not-joined'));
 
 test('someone who declined cannot act in the meeting', async () => {
   await callFunction(scenario.invitee, 'declineInvite', scenario);
 
-  await expectRefusals(scenario.invitee, JOINED_NAMES, 'not-joined');
+  await expectRefusals(scenario.invitee, JOINED_CALLABLE_NAMES, 'not-joined');
 });
 
 test('a joined guest cannot act as the organizer', () =>
-  expectRefusals(scenario.guest, ORGANIZER_NAMES, 'not-organizer'));
+  expectRefusals(scenario.guest, ORGANIZER_CALLABLE_NAMES, 'not-organizer'));
 
 test('a paused guest cannot compute an ETA', async () => {
   await changeSharing(scenario.guest, scenario.meetingId, null);
@@ -79,12 +83,16 @@ test('a paused guest cannot compute an ETA', async () => {
 test('an organizer who left cannot act in the meeting', async () => {
   await callFunction(scenario.organizer, 'leaveMeeting', scenario);
 
-  await expectRefusals(scenario.organizer, [...ORGANIZER_NAMES, ...SHARING_NAMES], 'not-joined');
+  await expectRefusals(
+    scenario.organizer,
+    [...ORGANIZER_CALLABLE_NAMES, ...SHARING_CALLABLE_NAMES],
+    'not-joined',
+  );
 });
 
 test.each([
-  ['not-joined', JOINED_NAMES],
-  ['invite-removed', INVITEE_NAMES],
+  ['not-joined', JOINED_CALLABLE_NAMES],
+  ['invite-removed', INVITEE_CALLABLE_NAMES],
 ])('a removed guest is refused with %s', async (reason, names) => {
   const { organizer, guest, meetingId } = scenario;
   await callFunction(organizer, 'removeParticipant', await readInvite(meetingId, guest.phone));
@@ -97,7 +105,7 @@ test('an ended meeting is read-only, also for its organizer', async () => {
 
   await expectRefusals(
     scenario.organizer,
-    JOINED_NAMES.filter((name) => name !== 'endMeeting'),
+    JOINED_CALLABLE_NAMES.filter((name) => name !== 'endMeeting'),
     'meeting-closed',
   );
   await expectRefusals(scenario.invitee, ['joinMeeting', 'declineInvite'], 'meeting-closed');

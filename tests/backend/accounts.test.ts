@@ -20,7 +20,7 @@ import {
   readInvite,
   readUser,
   setUpMeeting,
-  shareFrom,
+  sharePosition,
   signIn,
 } from './support/scenarios';
 import { callFunction, findDocumentPaths, server } from './support/server';
@@ -32,7 +32,7 @@ async function organizeMeeting(organizer: User) {
 }
 
 /** Gives Zelda a row in every possible state, a position, a group, a contact label and a log. */
-async function setUpBusyAccount() {
+async function setUpAccountInEveryState() {
   const zelda = await createAccount('Zelda', { id: 'deleted-user', pushToken: 'device-token' });
   const olga = await createAccount('Olga');
   const meetingIds = [];
@@ -48,7 +48,7 @@ async function setUpBusyAccount() {
         meetingId,
       });
     }
-    if (outcome === 'sharing') await shareFrom(zelda, meetingId);
+    if (outcome === 'sharing') await sharePosition(zelda, meetingId);
     if (outcome === 'left') await callFunction(zelda, 'leaveMeeting', { meetingId });
     if (outcome === 'ended') await callFunction(olga, 'endMeeting', { meetingId });
     if (outcome === 'removed')
@@ -67,7 +67,7 @@ async function setUpBusyAccount() {
 
 describe('deleteAccount', () => {
   test("leaves the name and number only in other people's groups", async () => {
-    const { zelda } = await setUpBusyAccount();
+    const { zelda } = await setUpAccountInEveryState();
 
     await callFunction(zelda, 'deleteAccount');
 
@@ -78,7 +78,7 @@ describe('deleteAccount', () => {
   test.each(['Contact label', 'device-token', '/fixes/', '/etas/'])(
     'leaves no trace of %s',
     async (text) => {
-      const { zelda } = await setUpBusyAccount();
+      const { zelda } = await setUpAccountInEveryState();
 
       await callFunction(zelda, 'deleteAccount');
 
@@ -87,7 +87,7 @@ describe('deleteAccount', () => {
   );
 
   test('turns every row into an anonymous former member', async () => {
-    const { zelda, meetingIds } = await setUpBusyAccount();
+    const { zelda, meetingIds } = await setUpAccountInEveryState();
 
     await callFunction(zelda, 'deleteAccount');
 
@@ -123,7 +123,7 @@ describe('deleteAccount', () => {
 
   test('cuts access even when the clean-up fails', async () => {
     const { guest, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
     await getParticipants(meetingId).withConverter(null).doc('corrupt').set({});
 
     await callFunction(guest, 'deleteAccount');

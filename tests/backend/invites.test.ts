@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../domain/time';
 import { getParticipants } from '../../functions/src/shared/collections';
 import { readDocuments } from '../../functions/src/shared/database';
-import { createPhones } from '../support/fixtures';
+import { createPhoneNumbers } from '../support/fixtures';
 import {
   getScheduledFields,
   invitePhones,
@@ -87,15 +87,15 @@ describe('createInvites', () => {
   ])('inviting %d people has the refusal %s', async (inviteeCount, reason, participantCount) => {
     const { organizer, meetingId } = await setUpEmptyMeeting();
 
-    expect(await getRefusal(invitePhones(organizer, meetingId, createPhones(inviteeCount)))).toBe(
-      reason,
-    );
+    expect(
+      await getRefusal(invitePhones(organizer, meetingId, createPhoneNumbers(inviteeCount))),
+    ).toBe(reason);
     expect(await countParticipants(meetingId)).toBe(participantCount);
   });
 
   test('two parallel calls cannot exceed 20 participants', async () => {
     const { organizer, meetingId } = await setUpEmptyMeeting();
-    const phones = createPhones(24);
+    const phones = createPhoneNumbers(24);
 
     const refusals = await Promise.all(
       [phones.slice(0, 12), phones.slice(12)].map((batch) =>

@@ -4,8 +4,8 @@ import {
   RATE_LIMITS,
   type RateLimit,
 } from '../../functions/src/limits/rateLimits';
-import { createPhones } from '../support/fixtures';
-import { invitePhones, requestCode, setUpEmptyMeeting, shareFrom } from './support/scenarios';
+import { createPhoneNumbers } from '../support/fixtures';
+import { invitePhones, requestCode, setUpEmptyMeeting, sharePosition } from './support/scenarios';
 import { callFunction, getRefusal, server } from './support/server';
 import { createValidInputs } from './support/validInputs';
 
@@ -60,7 +60,7 @@ describe('requestCode', () => {
 
   test('the overall daily limit spans all numbers', async () => {
     server.context.settings.DAILY_CODE_LIMIT = 2;
-    for (const phone of createPhones(2)) await requestCode(phone);
+    for (const phone of createPhoneNumbers(2)) await requestCode(phone);
 
     expect(await getRefusal(requestCode(PHONE))).toBe('rate-limited');
   });
@@ -110,7 +110,7 @@ test.each([
   ['reportError', 'reportError'],
 ] as const)('%s is refused past the %s limit', async (name, limitName) => {
   const { organizer, meetingId } = await setUpEmptyMeeting();
-  await shareFrom(organizer, meetingId);
+  await sharePosition(organizer, meetingId);
   await exhaustLimit(RATE_LIMITS[limitName], organizer.id);
 
   expect(

@@ -16,7 +16,7 @@ import {
   readUser,
   setUpEmptyMeeting,
   setUpMeeting,
-  shareFrom,
+  sharePosition,
 } from './support/scenarios';
 import { callFunction, clearMessages, getRefusal, server } from './support/server';
 
@@ -96,7 +96,7 @@ describe('createMeeting', () => {
 describe('updateMeeting', () => {
   test('a new place reroutes everyone who shares', async () => {
     const { organizer, guest, input, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
 
     await callFunction(organizer, 'updateMeeting', { ...input, place: PARK });
 
@@ -105,7 +105,7 @@ describe('updateMeeting', () => {
 
   test('a new place leaves an arrival at the old one recorded', async () => {
     const { organizer, guest, input, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId, getPointAt(50));
+    await sharePosition(guest, meetingId, getPointAt(50));
 
     await callFunction(organizer, 'updateMeeting', { ...input, place: PARK });
 
@@ -195,8 +195,8 @@ describe('startMeeting', () => {
 describe('endMeeting', () => {
   test('purges every share, fix and ETA', async () => {
     const { organizer, guest, meetingId } = await setUpMeeting();
-    await shareFrom(organizer, meetingId);
-    await shareFrom(guest, meetingId);
+    await sharePosition(organizer, meetingId);
+    await sharePosition(guest, meetingId);
 
     await callFunction(organizer, 'endMeeting', { meetingId });
 

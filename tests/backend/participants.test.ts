@@ -1,7 +1,7 @@
 import { propagateProfile } from '../../functions/src/accounts/propagateProfile';
 import { readMeeting } from '../../functions/src/meetings/meetingRecord';
 import { getUsers } from '../../functions/src/shared/collections';
-import { createPhones } from '../support/fixtures';
+import { createPhoneNumbers } from '../support/fixtures';
 import {
   addGuest,
   createAccount,
@@ -13,7 +13,7 @@ import {
   readUser,
   setUpEmptyMeeting,
   setUpMeeting,
-  shareFrom,
+  sharePosition,
 } from './support/scenarios';
 import { callFunction, getRefusal, server } from './support/server';
 
@@ -58,7 +58,7 @@ test('declining can be undone', async () => {
 test('someone who left cannot return to a meeting that has filled up', async () => {
   const { organizer, guest, meetingId } = await setUpMeeting();
   await callFunction(guest, 'leaveMeeting', { meetingId });
-  await invitePhones(organizer, meetingId, createPhones(18));
+  await invitePhones(organizer, meetingId, createPhoneNumbers(18));
 
   expect((await callFunction(guest, 'getInvite', { meetingId })).status).toBe('full');
   expect(await getRefusal(callFunction(guest, 'joinMeeting', { meetingId }))).toBe('meeting-full');
@@ -66,8 +66,8 @@ test('someone who left cannot return to a meeting that has filled up', async () 
 
 test("leaving purges only that person's position", async () => {
   const { organizer, guest, meetingId } = await setUpMeeting();
-  await shareFrom(organizer, meetingId);
-  await shareFrom(guest, meetingId);
+  await sharePosition(organizer, meetingId);
+  await sharePosition(guest, meetingId);
 
   await callFunction(guest, 'leaveMeeting', { meetingId });
 
@@ -111,7 +111,7 @@ describe('when the organizer leaves', () => {
 describe('removeParticipant', () => {
   test('ends access and purges the position', async () => {
     const { organizer, guest, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
 
     await callFunction(organizer, 'removeParticipant', await readInvite(meetingId, guest.phone));
 

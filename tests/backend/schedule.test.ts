@@ -15,7 +15,7 @@ import {
   requestCode,
   setUpEmptyMeeting,
   setUpMeeting,
-  shareFrom,
+  sharePosition,
 } from './support/scenarios';
 import { callFunction, server } from './support/server';
 
@@ -36,7 +36,7 @@ describe('advanceMeetings', () => {
   test('ends a meeting at endAt and purges its positions', async () => {
     const endAt = server.now + HOUR_MS;
     const { guest, meetingId } = await setUpMeeting({ endAt });
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
 
     await advanceMeetings(server.context, endAt + MINUTE_MS);
 
@@ -89,7 +89,7 @@ describe('sweepExpiredData', () => {
     [30 * MINUTE_MS + 1, []],
   ])('%d ms after a fix, the position owners are %j', async (elapsedMs, owners) => {
     const { guest, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
 
     await sweepExpiredData(server.context, server.now + elapsedMs);
 
@@ -98,7 +98,7 @@ describe('sweepExpiredData', () => {
 
   test('deletes an ETA without a fix after 24 hours', async () => {
     const { guest, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
     await getFirestore().doc(`meetings/${meetingId}/fixes/gabe`).delete();
 
     await sweepExpiredData(server.context, server.now + DAY_MS + 1);

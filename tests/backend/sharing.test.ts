@@ -9,7 +9,7 @@ import {
   readEta,
   readParticipant,
   setUpMeeting,
-  shareFrom,
+  sharePosition,
   storeFix,
 } from './support/scenarios';
 import { callFunction, findDocumentPaths, getRefusal, server } from './support/server';
@@ -27,8 +27,8 @@ function interruptNextRoute(interruptRouting: () => Promise<unknown>) {
 describe('setSharing', () => {
   test("a pause purges only the caller's position", async () => {
     const { organizer, guest, meetingId } = await setUpMeeting();
-    await shareFrom(organizer, meetingId);
-    await shareFrom(guest, meetingId);
+    await sharePosition(organizer, meetingId);
+    await sharePosition(guest, meetingId);
 
     await changeSharing(guest, meetingId, null);
 
@@ -54,7 +54,7 @@ describe('setSharing', () => {
 
   test('a retry keeps the position', async () => {
     const { guest, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
 
     await changeSharing(guest, meetingId, 'share-gabe');
 
@@ -80,7 +80,7 @@ describe('computeEta', () => {
   test('stores a road route that is longer than the straight line', async () => {
     const { guest, meetingId } = await setUpMeeting();
 
-    await shareFrom(guest, meetingId, getPointAt(5_000));
+    await sharePosition(guest, meetingId, getPointAt(5_000));
 
     const eta = await readEta(meetingId, guest);
     expect(eta).toMatchObject({ isAvailable: true, mode: 'drive', computedAt: server.now });
@@ -93,7 +93,7 @@ describe('computeEta', () => {
   ])('at %d m from the place, arrived is %s', async (distanceM, arrived) => {
     const { guest, meetingId } = await setUpMeeting();
 
-    await shareFrom(guest, meetingId, getPointAt(distanceM));
+    await sharePosition(guest, meetingId, getPointAt(distanceM));
 
     expect(await readParticipant(meetingId, guest.phone)).toMatchObject({ arrived });
   });
@@ -101,28 +101,28 @@ describe('computeEta', () => {
   test('an arrival is announced once, to the others who joined', async () => {
     const { guest, meetingId } = await setUpMeeting();
 
-    await shareFrom(guest, meetingId, getPointAt(80));
-    await shareFrom(guest, meetingId, getPointAt(20));
+    await sharePosition(guest, meetingId, getPointAt(80));
+    await sharePosition(guest, meetingId, getPointAt(20));
 
     expect(listPushes()).toEqual(['arrived to olga']);
   });
 
   test('moving away does not clear the arrival', async () => {
     const { guest, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId, getPointAt(80));
+    await sharePosition(guest, meetingId, getPointAt(80));
 
-    await shareFrom(guest, meetingId, getPointAt(2_000));
+    await sharePosition(guest, meetingId, getPointAt(2_000));
 
     expect(await readParticipant(meetingId, guest.phone)).toMatchObject({ arrived: true });
   });
 
   test('a routing failure keeps the last value as unavailable', async () => {
     const { guest, meetingId } = await setUpMeeting();
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
     const lastEta = await readEta(meetingId, guest);
     server.context.getRouter = () => Promise.reject(new Error('tiles are missing'));
 
-    await shareFrom(guest, meetingId, getPointAt(4_000));
+    await sharePosition(guest, meetingId, getPointAt(4_000));
 
     expect(await readEta(meetingId, guest)).toEqual({ ...lastEta, isAvailable: false });
   });
@@ -130,7 +130,7 @@ describe('computeEta', () => {
   test('outside the region no time is invented', async () => {
     const { guest, meetingId } = await setUpMeeting();
 
-    await shareFrom(guest, meetingId, OUTSIDE_REGION);
+    await sharePosition(guest, meetingId, OUTSIDE_REGION);
 
     const eta = await readEta(meetingId, guest);
     expect([eta?.isAvailable, eta?.etaSeconds]).toEqual([false, undefined]);
@@ -151,7 +151,7 @@ describe('computeEta', () => {
     const { guest, meetingId } = await setUpMeeting();
     interruptNextRoute(() => changeSharing(guest, meetingId, null));
 
-    await shareFrom(guest, meetingId);
+    await sharePosition(guest, meetingId);
 
     expect(await listPositionOwners(meetingId)).toEqual([]);
   });
@@ -160,7 +160,7 @@ describe('computeEta', () => {
     const { organizer, guest, input, meetingId } = await setUpMeeting();
     interruptNextRoute(() => callFunction(organizer, 'updateMeeting', { ...input, place: PARK }));
 
-    await shareFrom(guest, meetingId, getPointAt(5_000));
+    await sharePosition(guest, meetingId, getPointAt(5_000));
 
     expect((await readEta(meetingId, guest))?.distanceM).toBeLessThan(4_000);
   });
@@ -168,7 +168,7 @@ describe('computeEta', () => {
 
 test('setTravelMode reroutes, and walking takes longer than cycling', async () => {
   const { guest, meetingId } = await setUpMeeting();
-  await shareFrom(guest, meetingId);
+  await sharePosition(guest, meetingId);
   await callFunction(guest, 'setTravelMode', { meetingId, mode: 'bicycle' });
   const bicycleEta = await readEta(meetingId, guest);
 

@@ -4,17 +4,13 @@ import { getEtas, getGroups } from '../../functions/src/shared/collections';
 import { readDocument, readDocuments } from '../../functions/src/shared/database';
 import { createGroup, getPointAt } from '../support/fixtures';
 import {
-  createLogin,
-  createPerson,
   getScheduledDetails,
-  listFixOwners,
   organizeMeeting,
-  readInviteUrl,
-  readSmsTexts,
-  reservePhone,
   setUpMeeting,
-  shareFrom,
-} from './support/people';
+  sharePosition,
+} from './support/meetings';
+import { createLogin, createPerson, reservePhoneNumber } from './support/people';
+import { listFixOwners, readInviteUrl, readSmsTexts } from './support/serverState';
 import { test } from './support/test';
 
 const CLOCK_TIME = /\d+:\d\d\s[AP]M/;
@@ -35,7 +31,7 @@ test('acceptance 1: create a meeting', async ({ openPhone }) => {
 
 test('acceptance 2: invite by number', async ({ openPhone }) => {
   const { sam } = await setUpMeeting();
-  const number = await reservePhone();
+  const number = await reservePhoneNumber();
   const phone = await (await openPhone({ login: sam.login })).openMap();
   await phone.tapControls('Meeting options', 'Invite people');
 
@@ -158,7 +154,11 @@ test('acceptance 8: meeting end', async ({ openPhone }) => {
 
 test('acceptance 9: saved groups', async ({ openPhone }) => {
   const sam = await createPerson('Sam Rivera');
-  const numbers = [await reservePhone(), await reservePhone(), await reservePhone()];
+  const numbers = [
+    await reservePhoneNumber(),
+    await reservePhoneNumber(),
+    await reservePhoneNumber(),
+  ];
   const phone = await openPhone({ login: sam.login });
   await phone.tapControls('Groups', 'New group');
   await phone.typeText('Group name', 'Climbers');
@@ -202,11 +202,11 @@ test('acceptance 10: automatic zoom', async ({ openPhone }) => {
 test('acceptance 11: location denied', async ({ openPhone }) => {
   const [sam, ana] = [await createPerson('Sam Rivera'), await createPerson('Ana Ruiz')];
   const meetingId = await organizeMeeting(sam, [ana.login]);
-  await shareFrom(sam, meetingId, getPointAt(2_000));
+  await sharePosition(sam, meetingId, getPointAt(2_000));
   const phone = await openPhone({
     login: ana.login,
     locationAccess: 'undetermined',
-    promptAnswer: 'denied',
+    promptResult: 'denied',
   });
 
   await phone.tapControls(/You’re invited/, 'Join');

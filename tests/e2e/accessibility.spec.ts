@@ -1,15 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { TOURS } from '../screenshots/tours';
+import { SCENARIOS } from '../screenshots/scenarios';
 import { test } from './support/test';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(`axe finds no serious violation: ${tourName}`, async ({ openPhone }) => {
+for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+  test(`axe finds no serious violation: ${scenarioName}`, async ({ openPhone }) => {
     test.slow();
-    await runTour(openPhone, async (phone, stateName) => {
+    await runScenario(openPhone, async (phone, stateName) => {
       const { page } = phone;
       await page.evaluate(() =>
         document

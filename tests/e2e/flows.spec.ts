@@ -6,16 +6,9 @@ import { readDocument } from '../../functions/src/shared/database';
 import { getPointAt } from '../support/fixtures';
 import { findUndeclaredIndexes } from '../support/indexes';
 import { TEST_ADDRESS } from './support/browser';
-import {
-  createPerson,
-  listFixOwners,
-  organizeMeeting,
-  readInviteUrl,
-  readSmsTexts,
-  reservePhone,
-  setUpMeeting,
-  shareFrom,
-} from './support/people';
+import { organizeMeeting, setUpMeeting, sharePosition } from './support/meetings';
+import { createPerson, reservePhoneNumber } from './support/people';
+import { listFixOwners, readInviteUrl, readSmsTexts } from './support/serverState';
 import { test, type OpenPhone } from './support/test';
 
 async function openPlaceSearch(openPhone: OpenPhone) {
@@ -28,7 +21,7 @@ test('inviting a saved group takes six taps from Home, plus the search text', as
   openPhone,
 }) => {
   const sam = await createPerson('Sam Rivera');
-  const number = await reservePhone();
+  const number = await reservePhoneNumber();
   await sam.backend.saveGroup(sam.userId, {
     name: 'Family',
     members: [{ phone: number, label: 'Mum' }],
@@ -136,7 +129,7 @@ test('without a listener, the client can read its open meetings', async () => {
 test.describe('offline', () => {
   async function disconnectWhileSharing(openPhone: OpenPhone) {
     const { sam, ana, meetingId } = await setUpMeeting();
-    await shareFrom(ana, meetingId, getPointAt(5_000));
+    await sharePosition(ana, meetingId, getPointAt(5_000));
     const phone = await (await openPhone({ login: sam.login })).openMap();
     await phone.tapControls('Share location');
     await expect(phone.getMarker(/min$/)).toHaveCount(2);

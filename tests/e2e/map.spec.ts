@@ -3,24 +3,28 @@ import { expect } from '@playwright/test';
 import { CAFE, getPointAt, OUTSIDE_REGION } from '../support/fixtures';
 import {
   getScheduledDetails,
-  listFixOwners,
   setUpFullMeeting,
   setUpMeeting,
-  shareFrom,
-} from './support/people';
+  sharePosition,
+} from './support/meetings';
+import { listFixOwners } from './support/serverState';
 import { test, type OpenPhone } from './support/test';
 
 /** Sam watches without location access, so Ana's is the only marker. */
-async function watchAna(openPhone: OpenPhone, details = {}, position = getPointAt(3_000)) {
+async function openMapWithGuestMarker(
+  openPhone: OpenPhone,
+  details = {},
+  position = getPointAt(3_000),
+) {
   const { sam, ana, meetingId } = await setUpMeeting(details);
-  await shareFrom(ana, meetingId, position);
+  await sharePosition(ana, meetingId, position);
   const phone = await (await openPhone({ login: sam.login, locationAccess: 'blocked' })).openMap();
   await expect(phone.getMarker(/Ana/)).toBeVisible();
   return { phone, sam, ana, meetingId };
 }
 
 test('M1: after a pinch the camera holds through five fixes', async ({ openPhone }) => {
-  const { phone, ana } = await watchAna(openPhone);
+  const { phone, ana } = await openMapWithGuestMarker(openPhone);
   const session = await phone.page.context().newCDPSession(phone.page);
   await session.send('Input.synthesizePinchGesture', {
     x: 195,
@@ -39,7 +43,7 @@ test('M1: after a pinch the camera holds through five fixes', async ({ openPhone
 });
 
 test('M1: following someone out of view does not turn auto-fit off', async ({ openPhone }) => {
-  const { phone, ana } = await watchAna(openPhone);
+  const { phone, ana } = await openMapWithGuestMarker(openPhone);
   const firstLabel = await phone.getMarker(/Ana/).innerText();
 
   await ana.reportPosition(getPointAt(9_000, 6_000));
@@ -51,7 +55,7 @@ test('M1: following someone out of view does not turn auto-fit off', async ({ op
 });
 
 test('the camera uses the area that a lowered sheet uncovers', async ({ openPhone }) => {
-  const { phone } = await watchAna(openPhone, {}, getPointAt(0, 5_000));
+  const { phone } = await openMapWithGuestMarker(openPhone, {}, getPointAt(0, 5_000));
 
   await phone.dragVertically(432, 780, 195);
 
@@ -60,7 +64,7 @@ test('the camera uses the area that a lowered sheet uncovers', async ({ openPhon
 });
 
 test('the sheet keeps its height across a visit to another screen', async ({ openPhone }) => {
-  const { phone } = await watchAna(openPhone);
+  const { phone } = await openMapWithGuestMarker(openPhone);
   const sheet = phone.page.getByTestId('sheet');
   const sheetBox = await sheet.boundingBox();
 
@@ -70,7 +74,7 @@ test('the sheet keeps its height across a visit to another screen', async ({ ope
 });
 
 test('a marker glides to its next fix and points along its heading', async ({ openPhone }) => {
-  const { phone, ana } = await watchAna(openPhone);
+  const { phone, ana } = await openMapWithGuestMarker(openPhone);
   const positions = await phone.getMarker(/Ana/).evaluateHandle((marker: HTMLElement) => {
     const seenPositions = new Set<string>();
     new MutationObserver(() =>
@@ -87,7 +91,7 @@ test('a marker glides to its next fix and points along its heading', async ({ op
 
 test('20 people at one point stay tappable', async ({ openPhone }) => {
   const { organizer, people, meetingId } = await setUpFullMeeting();
-  for (const person of people) await shareFrom(person, meetingId, getPointAt(3_000));
+  for (const person of people) await sharePosition(person, meetingId, getPointAt(3_000));
   const phone = await (await openPhone({ login: organizer.login })).openMap();
   await expect(phone.getMarker()).toContainText('+18');
 
@@ -98,7 +102,7 @@ test('20 people at one point stay tappable', async ({ openPhone }) => {
 });
 
 test('tapping a marker sends its route to the map', async ({ openPhone }) => {
-  const { phone } = await watchAna(openPhone);
+  const { phone } = await openMapWithGuestMarker(openPhone);
   const received = await phone.pin.evaluateHandle(() => {
     const polylines: string[] = [];
     window.addEventListener('message', ({ data }) =>
@@ -116,10 +120,12 @@ test('tapping a marker sends its route to the map', async ({ openPhone }) => {
 });
 
 test('the headline follows the group from late to arrived', async ({ openPhone }) => {
-  const { phone, sam, ana, meetingId } = await watchAna(openPhone, { startAt: Date.now() });
+  const { phone, sam, ana, meetingId } = await openMapWithGuestMarker(openPhone, {
+    startAt: Date.now(),
+  });
   await expect(phone.getText(/^1 of 2 there by/)).toBeVisible();
 
-  await shareFrom(sam, meetingId, CAFE);
+  await sharePosition(sam, meetingId, CAFE);
   await expect(phone.getText(/^Everyone there by/)).toBeVisible();
   await expect(phone.getRow('Ana Ruiz')).toContainText(/\d+ min late/);
 
@@ -128,7 +134,7 @@ test('the headline follows the group from late to arrived', async ({ openPhone }
 });
 
 test('an arrival vibrates and animates', async ({ openPhone }) => {
-  const { phone, ana } = await watchAna(openPhone);
+  const { phone, ana } = await openMapWithGuestMarker(openPhone);
   await phone.page.evaluate(() => {
     navigator.vibrate = () => Boolean((document.body.dataset.vibrated = 'true'));
   });
@@ -178,7 +184,7 @@ test('a user who does not share sees their own position, and nothing is stored',
 });
 
 test('"Directions" hands the place to the maps app', async ({ openPhone }) => {
-  const { phone } = await watchAna(openPhone);
+  const { phone } = await openMapWithGuestMarker(openPhone);
 
   await phone.tapControls('Directions');
 
@@ -188,20 +194,22 @@ test('"Directions" hands the place to the maps app', async ({ openPhone }) => {
 test('someone outside the region has a marker and a distance, but no time', async ({
   openPhone,
 }) => {
-  const { phone } = await watchAna(openPhone, {}, OUTSIDE_REGION);
+  const { phone } = await openMapWithGuestMarker(openPhone, {}, OUTSIDE_REGION);
 
   await expect(phone.getRow('Ana Ruiz')).toContainText(/203 km away.*–estimate unavailable/);
   await expect(phone.getText(/cover Montevideo/)).toBeVisible();
 });
 
 test('someone on another continent is still in view', async ({ openPhone }) => {
-  const { phone } = await watchAna(openPhone, {}, { lat: 35.7, lon: 139.7 });
+  const { phone } = await openMapWithGuestMarker(openPhone, {}, { lat: 35.7, lon: 139.7 });
 
   await expect.poll(() => phone.measureFitPadding()).toBeGreaterThanOrEqual(60);
 });
 
 test('markup in a name stays text on the map', async ({ openPhone }) => {
-  const { phone, ana } = await watchAna(openPhone, { place: { ...CAFE, name: '<img src=x>' } });
+  const { phone, ana } = await openMapWithGuestMarker(openPhone, {
+    place: { ...CAFE, name: '<img src=x>' },
+  });
 
   await ana.backend.updateProfile({
     displayName: '<b>Ana</b>',

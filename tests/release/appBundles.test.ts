@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTemporaryCopy, REPOSITORY_ROOT, runExpo } from './commands';
+import { createTemporaryCopy, runExpo } from './commands';
+import { REPOSITORY_ROOT } from '../../dev/launcher/emulatorProject';
 
 const outputDirectory = createTemporaryCopy();
 

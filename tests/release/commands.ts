@@ -3,9 +3,8 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { REPOSITORY_ROOT } from '../../dev/launcher/emulatorProject';
 import { APP_ENVIRONMENT } from '../support/productionSettings';
-
-export const REPOSITORY_ROOT = path.join(__dirname, '../..');
 
 /** Copies `relativePaths` of the checkout to a directory that is removed after the suite. */
 export function createTemporaryCopy(relativePaths: string[] = []) {

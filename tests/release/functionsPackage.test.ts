@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { createTemporaryCopy, REPOSITORY_ROOT, runCommand } from './commands';
+import { createTemporaryCopy, runCommand } from './commands';
+import { REPOSITORY_ROOT } from '../../dev/launcher/emulatorProject';
 import { callableSchemas } from '../../domain/callables';
 import { getBundleOptions } from '../../functions/bundleOptions';
 import { SERVER_ENVIRONMENT } from '../support/productionSettings';

@@ -4,7 +4,8 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { createTemporaryCopy, REPOSITORY_ROOT, runExpo } from './commands';
+import { createTemporaryCopy, runExpo } from './commands';
+import { REPOSITORY_ROOT } from '../../dev/launcher/emulatorProject';
 
 const directory = createTemporaryCopy(['package.json', 'app.config.ts', 'assets', 'domain']);
 

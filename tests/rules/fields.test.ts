@@ -6,7 +6,7 @@ import {
   MAX_GROUP_NAME_LENGTH,
   MAX_LABEL_LENGTH,
 } from '../../domain/limits';
-import { createPhones } from '../support/fixtures';
+import { createPhoneNumbers } from '../support/fixtures';
 
 describe('a fix', () => {
   function canWriteFix(fields: object) {
@@ -66,7 +66,10 @@ test.each([
 
 describe('a group', () => {
   function createMembers(count: number) {
-    return createPhones(count).map((phone) => ({ phone, label: 'é'.repeat(MAX_LABEL_LENGTH) }));
+    return createPhoneNumbers(count).map((phone) => ({
+      phone,
+      label: 'é'.repeat(MAX_LABEL_LENGTH),
+    }));
   }
   const phone = '+12025550143';
 

@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
 
-import { TOURS } from './tours';
+import { SCENARIOS } from './scenarios';
 import { test } from '../e2e/support/test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -27,10 +27,10 @@ async function captureStableImage(page: Page) {
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(tourName, async ({ openPhone }) => {
+for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+  test(scenarioName, async ({ openPhone }) => {
     mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-    await runTour(openPhone, async (phone, stateName) => {
+    await runScenario(openPhone, async (phone, stateName) => {
       const { page } = phone;
       const session = await page.context().newCDPSession(page);
       for (const [sizeName, { viewport, insets }] of Object.entries(PHONE_SIZES)) {

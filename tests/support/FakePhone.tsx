@@ -31,7 +31,7 @@ export class FakePhone {
     contacts: 'granted' as PermissionState | 'limited',
     notifications: 'granted' as PermissionState,
   };
-  promptAnswer: PermissionState = 'granted';
+  promptResult: PermissionState = 'granted';
   /** What the app asked of the system, such as `prompt location` or `start tracking`. */
   systemCalls: string[] = [];
   isTracking = false;
@@ -98,7 +98,7 @@ export class FakePhone {
 
   private async showPrompt(name: PermissionName) {
     if (!canPrompt(this.permissions[name])) return;
-    this.permissions[name] = this.promptAnswer;
+    this.permissions[name] = this.promptResult;
     await this.recordCall(`prompt ${name}`);
   }
 

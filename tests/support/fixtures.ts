@@ -45,7 +45,7 @@ export function getPointAt(eastM: number, northM = 0) {
 }
 
 /** Valid numbers from the 555-01xx range, which is reserved for fiction. */
-export function createPhones(count: number) {
+export function createPhoneNumbers(count: number) {
   return Array.from(
     { length: count },
     (_, index) => `+1415555${String(100 + index).padStart(4, '0')}`,

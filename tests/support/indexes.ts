@@ -1,4 +1,4 @@
-import { LOOPBACK_HOST, TEST_PORTS } from '../../dev/emulatorSettings';
+import { getEmulatorProjectUrl, TEST_PORTS } from '../../dev/emulatorSettings';
 import declaration from '../../firestore.indexes.json';
 
 interface Index {
@@ -15,7 +15,7 @@ function describeIndex(collectionGroup: string | undefined, { queryScope, fields
 
 /** The emulator enforces no indexes, but it reports those that its queries would have needed. */
 export async function findUndeclaredIndexes(projectId: string) {
-  const projectUrl = `http://${LOOPBACK_HOST}:${TEST_PORTS.firestore}/emulator/v1/projects/${projectId}`;
+  const projectUrl = getEmulatorProjectUrl(TEST_PORTS, projectId);
   const response = await fetch(
     `${projectUrl}:indexUsage?database=projects/${projectId}/databases/(default)`,
   );

@@ -23,7 +23,7 @@ export async function changeIntent(phone: FakePhone, meeting: Meeting, intent: S
 }
 
 /** One second later, the location task reports a position `offsetNorthM` from the place. */
-export async function moveTo(phone: FakePhone, offsetNorthM: number, accuracyM = 10) {
+export async function deliverPositionAt(phone: FakePhone, offsetNorthM: number, accuracyM = 10) {
   await jest.advanceTimersByTimeAsync(1_000);
   const position = createPosition({ offsetNorthM, accuracyM });
   void phone.deliverPositions([position]);

@@ -13,7 +13,7 @@ import { ModalFrame } from './frames';
 import { MenuSheet, type Menu } from './MenuSheet';
 import { Toast } from './Toast';
 import { getErrorText } from '../../errors/getErrorText';
-import { useRequiredContext } from '../../ServicesContext';
+import { useRequiredContext } from '../../useRequiredContext';
 
 interface Overlays {
   showMenu: (menu: Menu) => void;

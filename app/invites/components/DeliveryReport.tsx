@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 
 import type { Member } from '../../../domain/group';
 import type { InviteResult } from '../../../domain/invite';
-import { useCallable } from '../../backend/hooks';
+import { useCallable } from '../../backend/useCallable';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { FormScreen, ScrollBody } from '../../components/Screen';
-import { EmptyState } from '../../components/states';
+import { FormScreen } from '../../components/Screen';
+import { ScrollBody } from '../../components/scrolling';
 import { getErrorText, getReasonText } from '../../errors/getErrorText';
 import { useGroups } from '../../groups/useGroups';
 import { formatPeopleCount } from '../../locale/phrases';

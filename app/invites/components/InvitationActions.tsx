@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 
 import type { Invitation } from '../../../domain/invite';
-import { useCallable } from '../../backend/hooks';
+import { useCallable } from '../../backend/useCallable';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';

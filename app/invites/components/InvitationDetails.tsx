@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Invitation, InvitationPerson } from '../../../domain/invite';
 import { getMeetingName } from '../../../domain/meeting';
-import { formatMeetingStart, getSenderName } from '../../../domain/smsText';
+import { formatMeetingStart, getOrganizerName } from '../../../domain/smsText';
 import { useCurrentUser } from '../../auth/UserContext';
+import { useStatusTime } from '../../backend/useNow';
 import { AppText } from '../../components/AppText';
 import { Avatar, getAvatarProps } from '../../components/Avatar';
 import { Row } from '../../components/layout';
@@ -12,7 +13,6 @@ import { ListRow } from '../../components/ListRow';
 import { useFormatter } from '../../locale/FormatterContext';
 import { getShortName, joinDetails, STATUS_WORDS } from '../../locale/phrases';
 import { SharingWindowNote } from '../../meetings/components/SharingWindowNote';
-import { useStatusTime } from '../../meetings/hooks/useMeetings';
 import { PlaceRow } from '../../places/components/PlaceRow';
 
 function getRank({ state, isSelf }: InvitationPerson): number {
@@ -46,7 +46,7 @@ export function InvitationDetails({ invitation }: { invitation: Invitation }): R
       <Row gap={10}>
         <Avatar {...getAvatarProps(organizer ?? {})} size={32} />
         <AppText color="secondaryText">
-          <AppText variant="bodyStrong">{getSenderName(organizer?.displayName)}</AppText> invited
+          <AppText variant="bodyStrong">{getOrganizerName(organizer?.displayName)}</AppText> invited
           you
         </AppText>
       </Row>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { isInsideBounds } from '../../../domain/bounds';
 import type { Coordinates } from '../../../domain/geo';
-import { isInsideBounds } from '../../../domain/region';
 import { Banner } from '../../components/Banner';
 import { useServices } from '../../ServicesContext';
 

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getMeetingName, isMeetingOpen, type Meeting } from '../../../domain/meeting';
 import { AppText } from '../../components/AppText';
-import { OfflineBanner } from '../../components/Banner';
 import { MapButton } from '../../components/Button';
 import { Fill, Row } from '../../components/layout';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import type { MenuItem } from '../../components/overlays/MenuSheet';
 import { useOverlays } from '../../components/overlays/OverlayContext';
 import { useFormatter } from '../../locale/FormatterContext';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { isAttending } from '../../../domain/participant';
 import { SECOND_MS } from '../../../domain/time';
-import { useNow } from '../../backend/hooks';
+import { useNow } from '../../backend/useNow';
 import { AppText } from '../../components/AppText';
 import { Avatar, getAvatarProps } from '../../components/Avatar';
 import { Divider } from '../../components/Card';

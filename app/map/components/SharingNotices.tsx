@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { hasMovedAway } from '../../../domain/fix';
 import type { Meeting } from '../../../domain/meeting';
-import { useIsReachable } from '../../backend/hooks';
+import { useIsReachable } from '../../backend/useIsReachable';
 import { Banner } from '../../components/Banner';
 import { NotificationBanner } from '../../notifications/NotificationBanner';
 import { SharingProblemBanner } from '../../sharing/components/SharingProblemBanner';

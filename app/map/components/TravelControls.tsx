@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { travelModeSchema } from '../../../domain/eta';
 import type { Meeting } from '../../../domain/meeting';
-import { useCallable } from '../../backend/hooks';
+import { useCallable } from '../../backend/useCallable';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';

@@ -1,4 +1,4 @@
-import { useCallable } from '../../backend/hooks';
+import { useCallable } from '../../backend/useCallable';
 import { Avatar, getAvatarProps } from '../../components/Avatar';
 import type { MenuItem } from '../../components/overlays/MenuSheet';
 import { useOverlays } from '../../components/overlays/OverlayContext';

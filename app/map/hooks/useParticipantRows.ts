@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Invite } from '../../../domain/invite';
 import { isMeetingActive, type Meeting } from '../../../domain/meeting';
 import { useCurrentUser } from '../../auth/UserContext';
-import { useLiveQuery } from '../../backend/hooks';
+import { useLiveQuery } from '../../backend/useLiveQuery';
 import { useOwnSharing } from '../../sharing/hooks/useOwnSharing';
 import { createRows, type ParticipantRow } from '../participantRows';
 import { orderRows } from '../rowOrder';

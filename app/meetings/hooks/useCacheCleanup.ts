@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 
-import { useRetainedMeetings, useStatusTime } from './useMeetings';
+import { useRetainedMeetings } from './useMeetings';
 import { isMeetingActive } from '../../../domain/meeting';
 import { useCurrentUser } from '../../auth/UserContext';
-import { holdsPositions } from '../../backend/LiveData';
+import { isPositionQuery } from '../../backend/LiveData';
+import { useStatusTime } from '../../backend/useNow';
 import { useServices } from '../../ServicesContext';
 
 /** Keeps positions only for active meetings, and other results only for the user's meetings. */
@@ -20,7 +21,7 @@ export function useCacheCleanup(): void {
     void liveData.eraseResults((queryName, scopeId) => {
       if (!isCurrent || scopeId === userId) return false;
       const meeting = meetings.find(({ id }) => id === scopeId);
-      return !meeting || (holdsPositions(queryName) && !isMeetingActive(meeting, now));
+      return !meeting || (isPositionQuery(queryName) && !isMeetingActive(meeting, now));
     });
     return () => {
       isCurrent = false;

@@ -3,17 +3,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Meeting } from '../../../domain/meeting';
-import { SECOND_MS } from '../../../domain/time';
 import { useCurrentUser } from '../../auth/UserContext';
-import { useLiveQuery, useNow, type LiveQueryResult } from '../../backend/hooks';
+import { useLiveQuery, type LiveQueryResult } from '../../backend/useLiveQuery';
 import { useServices } from '../../ServicesContext';
-
-const STATUS_REFRESH_INTERVAL_MS = 5 * SECOND_MS;
-
-/** Server time, fresh enough to decide statuses, lateness and staleness. */
-export function useStatusTime(): number {
-  return useNow(STATUS_REFRESH_INTERVAL_MS);
-}
 
 /** The meetings that the user has joined. */
 export function useMeetings(): LiveQueryResult<Meeting> {

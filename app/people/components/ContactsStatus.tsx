@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/Banner';
-import { Skeleton } from '../../components/states';
+import { Skeleton } from '../../components/Skeleton';
 import type { ContactsResult } from '../hooks/useContacts';
 
 const PROMPT_NOTICE = {

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
 import { Divider, SectionTitle } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { LIST_PROPS, PinnedSection } from '../../components/Screen';
+import { LIST_PROPS, PinnedSection } from '../../components/scrolling';
 import { TextField } from '../../components/TextField';
 import { isNumberLike, searchContacts } from '../contactIndex';
 import { useContacts } from '../hooks/useContacts';

@@ -42,12 +42,12 @@ export function useMemberSelection(rules: SelectionRules): MemberSelection {
   }
 
   function addMembers(candidates: Member[]): Member[] | undefined {
-    const newcomers = candidates.filter(({ phone }) => !invitedPhones.includes(phone));
-    if (newcomers.length === 0) {
+    const uninvitedMembers = candidates.filter(({ phone }) => !invitedPhones.includes(phone));
+    if (uninvitedMembers.length === 0) {
       const subject = candidates.length === 1 ? 'That person is' : 'Those people are';
       return refuseInput(`${subject} already invited.`);
     }
-    const newMembers = mergeByPhone([...members, ...newcomers]);
+    const newMembers = mergeByPhone([...members, ...uninvitedMembers]);
     if (newMembers.length > capacity) return refuseInput(getReasonText(fullReason));
     setMembers(newMembers);
     setQuery('');

@@ -11,7 +11,7 @@ import { Chip } from '../../components/Chip';
 import { ErrorText } from '../../components/ErrorText';
 import { Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
-import { ScrollBody } from '../../components/Screen';
+import { ScrollBody } from '../../components/scrolling';
 import { getErrorText } from '../../errors/getErrorText';
 import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../ServicesContext';

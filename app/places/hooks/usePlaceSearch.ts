@@ -3,7 +3,7 @@ import { useDebounce } from 'use-debounce';
 
 import type { Coordinates } from '../../../domain/geo';
 import type { Place } from '../../../domain/place';
-import { useIsOnline } from '../../backend/hooks';
+import { useIsOnline } from '../../device/statusHooks';
 import { useServices } from '../../ServicesContext';
 
 const DEBOUNCE_MS = 150;

@@ -20,7 +20,7 @@ const TEXT_BY_ACCESS: Record<LocationAccess, string> = {
 
 export function PermissionsCard(): ReactNode {
   const { location, links } = useServices().device;
-  const { access, remedy } = useLocationAccess();
+  const { access, recoveryAction } = useLocationAccess();
   const background = useDeviceQuery('backgroundPermission', location.getBackgroundPermission).data;
   const { permission, changePermission } = useNotificationPermission();
   const isAlwaysAllowed = access === 'granted' && background === 'granted';
@@ -30,11 +30,11 @@ export function PermissionsCard(): ReactNode {
     <ListCard>
       <ListRow
         icon="location"
-        tone={remedy ? 'warning' : 'info'}
+        tone={recoveryAction ? 'warning' : 'info'}
         title="Location"
         detail={isAlwaysAllowed ? 'Allowed all the time' : access && TEXT_BY_ACCESS[access]}
         trailing={externalLinkIcon}
-        onPress={remedy?.onPress ?? links.openAppSettings}
+        onPress={recoveryAction?.onPress ?? links.openAppSettings}
       />
       <ListRow
         icon="notifications"

@@ -3,8 +3,10 @@ import { useStore } from 'zustand';
 
 import { SharingProblemBanner } from './SharingProblemBanner';
 import { getMeetingName, isMeetingActive, type Meeting } from '../../../domain/meeting';
-import { Banner, OfflineBanner } from '../../components/Banner';
-import { useMeetings, useStatusTime } from '../../meetings/hooks/useMeetings';
+import { useStatusTime } from '../../backend/useNow';
+import { Banner } from '../../components/Banner';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { useMeetings } from '../../meetings/hooks/useMeetings';
 import { useServices } from '../../ServicesContext';
 import { useOwnSharing } from '../hooks/useOwnSharing';
 

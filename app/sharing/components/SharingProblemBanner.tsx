@@ -14,19 +14,19 @@ const CAUSE_BY_ACCESS: Record<Exclude<LocationAccess, 'granted'>, string> = {
   'services-off': 'Location services are turned off on this phone.',
 };
 
-/** Names whatever keeps this phone's position from reaching the others, with its remedy. */
+/** Names whatever keeps this phone's position from reaching the others, with its recovery action. */
 export function SharingProblemBanner({ isSharingOn }: { isSharingOn: boolean }): ReactNode {
   const { device, publisher, tracker } = useServices();
-  const { access = 'granted', remedy } = useLocationAccess();
+  const { access = 'granted', recoveryAction } = useLocationAccess();
   const signal = useStore(tracker.store, (state) => state.signal);
   const isRefused = useStore(publisher.store, (state) => state.failure === 'refused');
 
   if (access !== 'granted') {
     const message = `${isSharingOn ? 'Sharing stopped.' : 'Sharing is off.'} ${CAUSE_BY_ACCESS[access]}`;
-    return <Banner icon="location" tone="warning" message={message} action={remedy} />;
+    return <Banner icon="location" tone="warning" message={message} action={recoveryAction} />;
   }
   if (!isSharingOn) return null;
-  if (signal === 'silent') {
+  if (signal === 'none') {
     return (
       <Banner
         icon="warning"

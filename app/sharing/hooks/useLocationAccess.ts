@@ -7,7 +7,7 @@ import { useServices } from '../../ServicesContext';
 interface LocationAccessResult {
   access?: LocationAccess;
   /** What the user can do to grant access; absent when nothing is needed. */
-  remedy?: Action;
+  recoveryAction?: Action;
 }
 
 export function useLocationAccess(): LocationAccessResult {
@@ -16,12 +16,21 @@ export function useLocationAccess(): LocationAccessResult {
   switch (access) {
     case 'undetermined':
     case 'denied':
-      return { access, remedy: { label: 'Allow', onPress: () => tracker.requestPermission() } };
+      return {
+        access,
+        recoveryAction: { label: 'Allow', onPress: () => tracker.requestPermission() },
+      };
     case 'blocked':
     case 'approximate':
-      return { access, remedy: { label: 'Open Settings', onPress: device.links.openAppSettings } };
+      return {
+        access,
+        recoveryAction: { label: 'Open Settings', onPress: device.links.openAppSettings },
+      };
     case 'services-off':
-      return { access, remedy: { label: 'Turn on', onPress: device.links.openLocationSettings } };
+      return {
+        access,
+        recoveryAction: { label: 'Turn on', onPress: device.links.openLocationSettings },
+      };
     default:
       return { access };
   }

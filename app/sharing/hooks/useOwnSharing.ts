@@ -17,7 +17,7 @@ export interface OwnSharing {
 export function useOwnSharing(meeting: Meeting): OwnSharing {
   const { shareStore, publisher } = useServices();
   const userId = useCurrentUser().id;
-  const { remedy } = useLocationAccess();
+  const { recoveryAction } = useLocationAccess();
   const intent = useStore(shareStore.store, () => shareStore.findShare(meeting.id)?.intent);
   const state = useStore(shareStore.store, () =>
     getSharingState(shareStore.findShare(meeting.id), meeting, userId),
@@ -27,7 +27,7 @@ export function useOwnSharing(meeting: Meeting): OwnSharing {
     isPaused: intent === 'pause' && state !== 'other-device',
     startSharing() {
       void shareStore.setRequested(meeting.id, true);
-      remedy?.onPress();
+      recoveryAction?.onPress();
     },
     pauseSharing: () => void publisher.changeIntent(meeting, 'pause'),
   };

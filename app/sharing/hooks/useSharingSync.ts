@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { SECOND_MS } from '../../../domain/time';
 import { useCurrentUser } from '../../auth/UserContext';
-import { useIsForeground } from '../../backend/hooks';
+import { useIsForeground } from '../../device/statusHooks';
 import { useMeetings } from '../../meetings/hooks/useMeetings';
 import { useServices } from '../../ServicesContext';
 
@@ -27,7 +27,7 @@ export function useSharingSync(): void {
     if (meeting && isPermitted) void publisher.changeIntent(meeting, 'share');
   }, [publisher, meetings, requestedMeetingIds, isPermitted]);
 
-  // Revoked access, silence and expiry produce no location callback.
+  // Revoked access, an inactive task and expiry produce no location callback.
   useEffect(() => {
     if (!isForeground) return undefined;
     const timer = setInterval(() => {

@@ -6,7 +6,7 @@ import { DAY_MS } from '../../../domain/time';
 import { announceClosure } from '../meetings/closeMeeting';
 import { changeMeeting } from '../meetings/meetingRecord';
 import { departMeeting, revokeAccess } from '../participants/departMeeting';
-import { updateParticipant } from '../participants/participants';
+import { updateParticipant } from '../participants/participantRecord';
 import type { UserCall } from '../shared/callable';
 import {
   getDeletionRequests,

@@ -1,6 +1,6 @@
 import type { DocumentData } from 'firebase-admin/firestore';
 
-import { getPublicProfile } from '../participants/participants';
+import { getPublicProfile } from '../participants/profileFields';
 import { getMeetings, getParticipants, getUsers } from '../shared/collections';
 import { readDocument, runTransaction, updateDocument } from '../shared/database';
 import { processInPages } from '../shared/paging';

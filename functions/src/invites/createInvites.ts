@@ -8,7 +8,7 @@ import { assertCountryAllowed } from '../limits/allowedCountries';
 import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
 import { assertOpen, assertOrganizer } from '../meetings/access';
 import { changeMeeting } from '../meetings/meetingRecord';
-import { addParticipant, assertCapacity } from '../participants/participants';
+import { addParticipant, assertCapacity } from '../participants/addParticipant';
 import type { UserCall } from '../shared/callable';
 import { getInvites } from '../shared/collections';
 import { logFailure } from '../shared/logging';

@@ -3,7 +3,7 @@ import type { Invite } from '../../../domain/invite';
 import { createInviteUrl } from '../../../domain/inviteLink';
 import type { Meeting } from '../../../domain/meeting';
 import { createNotification } from '../../../domain/notification';
-import { createInvitationSms, getSenderName } from '../../../domain/smsText';
+import { createInvitationSms, getOrganizerName } from '../../../domain/smsText';
 import type { User } from '../../../domain/user';
 import { addInvitedMeeting, findUserByPhone } from '../accounts/users';
 import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
@@ -29,7 +29,7 @@ export async function deliverInvite(
   await consumeRateLimit(context, RATE_LIMITS.invitationsPerNumber, phone);
 
   const inviteUrl = createInviteUrl(context.settings.LINK_ORIGIN, token);
-  const pushText = `${getSenderName(organizer.displayName)} invited you. Tap to join.`;
+  const pushText = `${getOrganizerName(organizer.displayName)} invited you. Tap to join.`;
   const [isSent] = await Promise.all([
     sendSms(context, phone, createInvitationSms(organizer.displayName, meeting, inviteUrl)),
     sendPush(context, invitee, createNotification('invited', meeting, pushText)),

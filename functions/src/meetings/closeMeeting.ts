@@ -6,7 +6,7 @@ import { createNotification } from '../../../domain/notification';
 import { createCancellationSms } from '../../../domain/smsText';
 import { removeInvitedMeeting } from '../accounts/users';
 import { sendPush, sendSms } from '../messaging/delivery';
-import { updateParticipant } from '../participants/participants';
+import { updateParticipant } from '../participants/participantRecord';
 import { getUsers } from '../shared/collections';
 import type { ServerContext } from '../shared/context';
 import { processInPages } from '../shared/paging';

@@ -1,9 +1,10 @@
-import { getLifetime } from './getLifetime';
+import { getStatusFields } from './getStatusFields';
 import { RefusalError } from '../../../domain/errors';
 import type { Meeting } from '../../../domain/meeting';
 import { findScheduleRefusal } from '../../../domain/schedule';
 import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
-import { addParticipant, getJoinedFields } from '../participants/participants';
+import { addParticipant } from '../participants/addParticipant';
+import { getJoinedFields } from '../participants/profileFields';
 import type { UserCall } from '../shared/callable';
 import { getMeetings } from '../shared/collections';
 import { readDocument, runTransaction } from '../shared/database';
@@ -26,7 +27,7 @@ export async function createMeeting(call: UserCall<'createMeeting'>): Promise<vo
 
     const meeting: Meeting = {
       ...details,
-      ...getLifetime(details, now),
+      ...getStatusFields(details, now),
       id: meetingId,
       organizerId: user.id,
       joinedUserIds: [user.id],

@@ -1,6 +1,6 @@
 import { assertActive, assertOpen, assertOrganizer } from './access';
 import { announceClosure, closeMeeting } from './closeMeeting';
-import { getLifetime } from './getLifetime';
+import { getStatusFields } from './getStatusFields';
 import { changeMeeting, writeMeetingChanges } from './meetingRecord';
 import { RefusalError } from '../../../domain/errors';
 import { createActivationNotification } from '../../../domain/notification';
@@ -14,7 +14,11 @@ export async function startMeeting(call: UserCall<'startMeeting'>): Promise<void
     assertOrganizer(meeting, user.id);
     assertOpen(meeting, now);
     if (meeting.status === 'active') return undefined;
-    writeMeetingChanges(transaction, record, getLifetime({ ...meeting, activatedAt: now }, now));
+    writeMeetingChanges(
+      transaction,
+      record,
+      getStatusFields({ ...meeting, activatedAt: now }, now),
+    );
     return meeting;
   });
   if (!startedMeeting) return;

@@ -1,5 +1,5 @@
 import { assertOpen, assertOrganizer } from './access';
-import { getLifetime } from './getLifetime';
+import { getStatusFields } from './getStatusFields';
 import { changeMeeting, writeMeetingChanges, type MeetingRecord } from './meetingRecord';
 import { notifyGuests } from './notifyGuests';
 import type { Meeting } from '../../../domain/meeting';
@@ -57,7 +57,7 @@ export async function updateMeeting(call: UserCall<'updateMeeting'>): Promise<vo
       endAt,
       timeZone,
       isRescheduled: storedMeeting.isRescheduled || startAt !== storedMeeting.startAt,
-      ...getLifetime({ startAt, endAt, activatedAt: storedMeeting.activatedAt }, now),
+      ...getStatusFields({ startAt, endAt, activatedAt: storedMeeting.activatedAt }, now),
     };
     writeMeetingChanges(transaction, record, changes);
 

@@ -1,5 +1,5 @@
 import { departMeeting, revokeAccess } from './departMeeting';
-import { updateParticipant } from './participants';
+import { updateParticipant } from './participantRecord';
 import { RefusalError } from '../../../domain/errors';
 import { findUserByPhone, removeInvitedMeeting } from '../accounts/users';
 import { getParticipantInvite } from '../invites/inviteLookup';

@@ -1,11 +1,8 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import {
-  assertCapacity,
-  changeParticipant,
-  getJoinedFields,
-  updateParticipant,
-} from './participants';
+import { assertCapacity } from './addParticipant';
+import { changeParticipant, updateParticipant } from './participantRecord';
+import { getJoinedFields } from './profileFields';
 import { RefusalError } from '../../../domain/errors';
 import { isAttending, type Participant } from '../../../domain/participant';
 import type { User } from '../../../domain/user';

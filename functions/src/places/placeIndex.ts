@@ -1,6 +1,7 @@
+import { group } from 'd3-array';
+
 import { AddressIndex } from './addressIndex';
 import { getCategoryPhrases } from './categoryPhrases';
-import { groupItems } from './groupItems';
 import { searchHouseNumbers } from './houseNumberSearch';
 import { readPlaceData, type PlaceData } from './placeData';
 import { getComparisonKey, splitTerms } from './searchTerms';
@@ -35,12 +36,11 @@ function selectNearestPlaces(places: Place[], origin: Coordinates): Place[] {
 
 export function createPlaceIndex({ center, venues, streets }: PlaceData): PlaceIndex {
   const venuePlaces = venues.map(({ place }) => place);
-  const placesByName = groupItems(
-    [...venuePlaces, ...streets.map(({ place }) => place)],
-    ({ name }) => getComparisonKey(name),
+  const placesByName = group([...venuePlaces, ...streets.map(({ place }) => place)], ({ name }) =>
+    getComparisonKey(name),
   );
   const placesByCategoryPhrase = new Map(
-    [...groupItems(venuePlaces, ({ category = '' }) => category)].flatMap(([category, places]) =>
+    [...group(venuePlaces, ({ category = '' }) => category)].flatMap(([category, places]) =>
       getCategoryPhrases(category).map((phrase) => [getComparisonKey(phrase), places]),
     ),
   );

@@ -1,15 +1,5 @@
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const TRANSLITERATIONS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-};
-const TRANSLITERATED_LETTERS = new RegExp(`[${Object.keys(TRANSLITERATIONS).join('')}]`, 'g');
-const ACCENTS_AND_VARIATION_SELECTORS = /[\u0300-\u036F]|\p{Variation_Selector}/gu;
+import { foldText } from '../../../domain/foldText';
+
 const APOSTROPHES = /['’‘`´]/g;
 const TERM = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 const INNER_PUNCTUATION = /(?<=\S)['’‘`´.&-](?=\S)/g;
@@ -29,13 +19,7 @@ const ABBREVIATIONS = new Map([
 
 /** Splits `text` into lowercase terms without accents or punctuation. */
 export function splitTerms(text: string): string[] {
-  const foldedText = text
-    .replace(APOSTROPHES, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS_AND_VARIATION_SELECTORS, '')
-    .replace(TRANSLITERATED_LETTERS, (letter) => TRANSLITERATIONS[letter]!);
-  return foldedText.match(TERM) ?? [];
+  return foldText(text.replace(APOSTROPHES, '')).match(TERM) ?? [];
 }
 
 /** Equal for texts that differ only in case, accents, punctuation and spacing. */

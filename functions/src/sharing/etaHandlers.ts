@@ -8,7 +8,7 @@ import {
   changeParticipant,
   readJoinedParticipant,
   updateParticipant,
-} from '../participants/participants';
+} from '../participants/participantRecord';
 import type { UserCall } from '../shared/callable';
 import { getEtas } from '../shared/collections';
 

@@ -10,7 +10,7 @@ import type { Route } from '../../../domain/route';
 import { assertActive } from '../meetings/access';
 import { readMeeting } from '../meetings/meetingRecord';
 import { notifyUsers } from '../messaging/delivery';
-import { readJoinedParticipant, updateParticipant } from '../participants/participants';
+import { readJoinedParticipant, updateParticipant } from '../participants/participantRecord';
 import { getEtas, getFixes, getParticipants } from '../shared/collections';
 import type { ServerContext } from '../shared/context';
 import { readDocument, runTransaction } from '../shared/database';

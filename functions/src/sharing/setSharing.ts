@@ -5,7 +5,7 @@ import {
   changeParticipant,
   readJoinedParticipant,
   updateParticipant,
-} from '../participants/participants';
+} from '../participants/participantRecord';
 import type { UserCall } from '../shared/callable';
 
 /** Bounds how long a `changedAt` from a fast clock can outrank later calls. */

@@ -83,7 +83,7 @@ export async function storeFix({ id: userId }: User, meetingId: string, point: C
 }
 
 /** Turns sharing on, stores a fix and computes its ETA. */
-export async function shareFrom(user: User, meetingId: string, point = getPointAt(5_000)) {
+export async function sharePosition(user: User, meetingId: string, point = getPointAt(5_000)) {
   await changeSharing(user, meetingId, `share-${user.id}`);
   await storeFix(user, meetingId, point);
   return callFunction(user, 'computeEta', { meetingId });

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { TEST_ADDRESS } from './browser';
-import { readSmsTexts } from './people';
+import { readSmsTexts } from './serverState';
 import type { Simulation } from '../../../dev/browser/simulation';
 import { fetchTestToken, type TestLogin } from '../../../dev/testLogins';
 

@@ -6,7 +6,8 @@ import sirv from 'sirv';
 
 import { TEST_ADDRESS } from './browser';
 import { REPOSITORY_ROOT } from '../../../dev/launcher/emulatorProject';
-import { startEmulators, warmUpFunctions } from '../../../dev/launcher/emulators';
+import { startEmulators } from '../../../dev/launcher/emulators';
+import { warmUpFunctions } from '../../../dev/launcher/warmUpFunctions';
 import { callableSchemas } from '../../../domain/callables';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
 

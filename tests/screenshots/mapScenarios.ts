@@ -1,15 +1,15 @@
-import { defineTour, LONG_NAME } from './tour';
+import { defineScenario, LONG_NAME } from './defineScenario';
 import { FRIENDS } from '../../dev/demo/friends';
 import { offsetCoordinates } from '../../dev/simulation/offsetCoordinates';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { AVATAR_COLORS } from '../../domain/user';
 import {
-  createPerson,
   getScheduledDetails,
   organizeMeeting,
   setUpMeeting,
-  shareFrom,
-} from '../e2e/support/people';
+  sharePosition,
+} from '../e2e/support/meetings';
+import { createPerson } from '../e2e/support/people';
 import { CAFE, getPointAt, OUTSIDE_REGION, PARK } from '../support/fixtures';
 
 const FRIEND_POSITIONS = [
@@ -18,7 +18,7 @@ const FRIEND_POSITIONS = [
   { ...offsetCoordinates(PARK, { northM: 5_000, eastM: -3_000 }), heading: 120 },
 ];
 
-export const tourLiveMap = defineTour(async (openPhone, visitState) => {
+export const liveMapScenario = defineScenario(async (openPhone, visitState) => {
   const sam = await createPerson('Sam Rivera', AVATAR_COLORS.Blue);
   const friends = await Promise.all(
     FRIENDS.slice(0, 3).map(({ displayName, avatarColor }) =>
@@ -32,7 +32,7 @@ export const tourLiveMap = defineTour(async (openPhone, visitState) => {
     startAt: Date.now() + 13 * MINUTE_MS,
   });
   for (const [index, friend] of friends.entries()) {
-    await shareFrom(friend, meetingId, FRIEND_POSITIONS[index]!);
+    await sharePosition(friend, meetingId, FRIEND_POSITIONS[index]!);
     await friend.backend.callFunction('setTravelMode', { meetingId, mode: FRIENDS[index]!.mode });
   }
   const startAt = Math.ceil(Date.now() / DAY_MS) * DAY_MS + 14 * HOUR_MS;
@@ -63,9 +63,9 @@ export const tourLiveMap = defineTour(async (openPhone, visitState) => {
   await visitState(phone, 'home', 'You’re invited');
 });
 
-export const tourMapNotices = defineTour(async (openPhone, visitState) => {
+export const mapNoticesScenario = defineScenario(async (openPhone, visitState) => {
   const { sam, ana, meetingId } = await setUpMeeting();
-  await shareFrom(ana, meetingId, getPointAt(4_000));
+  await sharePosition(ana, meetingId, getPointAt(4_000));
   const phone = await (
     await openPhone({ login: sam.login, locationAccess: 'approximate' })
   ).openMap();
@@ -74,7 +74,7 @@ export const tourMapNotices = defineTour(async (openPhone, visitState) => {
   await phone.tapControls('Share location');
   await ana.changeIntent(meetingId, 'pause');
   await visitState(phone, 'map-paused-friend', /^Leave by/);
-  await shareFrom(ana, meetingId, OUTSIDE_REGION);
+  await sharePosition(ana, meetingId, OUTSIDE_REGION);
   await visitState(phone, 'map-outside-region', 'estimate unavailable');
   await ana.reportPosition(getPointAt(4_000));
   await phone.getText(/^Everyone/).waitFor();
@@ -87,7 +87,7 @@ export const tourMapNotices = defineTour(async (openPhone, visitState) => {
   await visitState(phone, 'home-offline', /^Paused on this phone/);
 });
 
-export const tourMeetingLifecycle = defineTour(async (openPhone, visitState) => {
+export const meetingLifecycleScenario = defineScenario(async (openPhone, visitState) => {
   const { sam, ana, meetingId } = await setUpMeeting(getScheduledDetails());
   const phone = await (await openPhone({ login: sam.login })).openMap();
   await phone.tapControls('Share location');
@@ -95,7 +95,7 @@ export const tourMeetingLifecycle = defineTour(async (openPhone, visitState) => 
   await phone.tapControls('When should I leave?');
   await visitState(phone, 'map-leave-by', /Reminder set/);
   await sam.backend.callFunction('startMeeting', { meetingId });
-  await shareFrom(ana, meetingId, getPointAt(20));
+  await sharePosition(ana, meetingId, getPointAt(20));
   await phone.changeSimulation({ position: getPointAt(-15) });
   await visitState(phone, 'map-everyone-here', 'Everyone’s here');
   await phone.tapControls('Meeting options', 'End meeting');
@@ -105,7 +105,7 @@ export const tourMeetingLifecycle = defineTour(async (openPhone, visitState) => 
   await visitState(phone, 'map-past', 'Meet again');
 });
 
-export const tourCrowdedMap = defineTour(async (openPhone, visitState) => {
+export const crowdedMapScenario = defineScenario(async (openPhone, visitState) => {
   const sam = await createPerson('Sam Rivera');
   const firstNames =
     'Bruno Chloé Diego Elif Farah Hugo Inés Kenji Lena Mateo Nadia Omar Priya Rafa Sofía Teo Uma Vera';
@@ -122,7 +122,7 @@ export const tourCrowdedMap = defineTour(async (openPhone, visitState) => {
       index % 4 === 1
         ? CAFE
         : getPointAt(1_500 + ((index * 1_730) % 5_000), (index * 2_390) % 5_000);
-    await shareFrom(guest, meetingId, position);
+    await sharePosition(guest, meetingId, position);
   }
   await guests[18]!.backend.callFunction('declineInvite', { meetingId });
 

@@ -1,8 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Coordinates } from '../../../domain/geo';
 import { useServices } from '../../ServicesContext';
-import { useLocationAccess } from '../../sharing/hooks/useLocationAccess';
 import type { LocalPositions } from '../mapContent';
 
 /** Remembers the fixes that are purged while this map is open, to draw paused markers. */
@@ -22,21 +20,4 @@ export function useLastPositions(meetingId: string): LocalPositions['lastPositio
     [store],
   );
   return positions;
-}
-
-/** The user's position for their own map. It is neither stored nor sent. */
-export function useOwnPosition(isNeeded: boolean): Coordinates | undefined {
-  const { location } = useServices().device;
-  const isEnabled = useLocationAccess().access === 'granted' && isNeeded;
-  const [position, setPosition] = useState<Coordinates>();
-
-  useEffect(() => {
-    if (!isEnabled) return undefined;
-    const unsubscribe = location.watchPosition(setPosition);
-    return () => {
-      unsubscribe();
-      setPosition(undefined);
-    };
-  }, [location, isEnabled]);
-  return isEnabled ? position : undefined;
 }

@@ -1,12 +1,14 @@
-import { defineTour } from './tour';
+import { defineScenario } from './defineScenario';
 import { FRIENDS } from '../../dev/demo/friends';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
 import { AVATAR_COLORS } from '../../domain/user';
-import { createLogin, createPerson, organizeMeeting, readInviteUrl } from '../e2e/support/people';
+import { organizeMeeting } from '../e2e/support/meetings';
+import { createLogin, createPerson } from '../e2e/support/people';
+import { readInviteUrl } from '../e2e/support/serverState';
 
 const SEARCH_FIELD = 'Search places or addresses';
 
-export const tourMeetingCreation = defineTour(async (openPhone, visitState) => {
+export const meetingCreationScenario = defineScenario(async (openPhone, visitState) => {
   const phone = await openPhone({
     login: (await createPerson('Sam Rivera')).login,
     contactsPermission: 'undetermined',
@@ -51,7 +53,7 @@ export const tourMeetingCreation = defineTour(async (openPhone, visitState) => {
   await visitState(phone, 'invite-report', 'Resend');
 });
 
-export const tourLandingStates = defineTour(async (openPhone, visitState) => {
+export const landingStatesScenario = defineScenario(async (openPhone, visitState) => {
   const sam = await createPerson('Sam Rivera', AVATAR_COLORS.Blue);
   const ana = await createPerson('Ana Ruiz', AVATAR_COLORS.Teal);
   const guests = await Promise.all(

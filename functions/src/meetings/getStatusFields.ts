@@ -2,7 +2,7 @@ import type { Meeting } from '../../../domain/meeting';
 import { getSharingWindow, type Schedule } from '../../../domain/schedule';
 
 /** The status fields that `schedule` implies for an open meeting at `now`. */
-export function getLifetime(
+export function getStatusFields(
   schedule: Schedule,
   now: number,
 ): Pick<Meeting, 'status' | 'activatedAt' | 'expiresAt'> {

@@ -1,9 +1,9 @@
-import { defineTour, LONG_NAME } from './tour';
-import { createPerson, reservePhone } from '../e2e/support/people';
+import { defineScenario, LONG_NAME } from './defineScenario';
+import { createPerson, reservePhoneNumber } from '../e2e/support/people';
 
-export const tourSignIn = defineTour(async (openPhone, visitState) => {
+export const signInScenario = defineScenario(async (openPhone, visitState) => {
   const phone = await openPhone();
-  const number = await reservePhone();
+  const number = await reservePhoneNumber();
   await visitState(phone, 'sign-in', 'Send code');
   await phone.tapControls(/^Country/);
   await visitState(phone, 'sign-in-country', 'Albania');
@@ -26,7 +26,7 @@ export const tourSignIn = defineTour(async (openPhone, visitState) => {
   await visitState(phone, 'home-empty', 'No meetings yet');
 });
 
-export const tourSettings = defineTour(async (openPhone, visitState) => {
+export const settingsScenario = defineScenario(async (openPhone, visitState) => {
   const phone = await openPhone({ login: (await createPerson(LONG_NAME)).login });
   await phone.tapControls('Groups');
   await visitState(phone, 'groups-empty', 'Save people you meet often');

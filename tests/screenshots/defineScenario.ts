@@ -9,13 +9,13 @@ type VisitState = (
 ) => Promise<void>;
 type InspectState = (phone: BrowserPhone, stateName: string) => Promise<void>;
 
-export type Tour = (openPhone: OpenPhone, inspectState: InspectState) => Promise<void>;
+export type Scenario = (openPhone: OpenPhone, inspectState: InspectState) => Promise<void>;
 
 export const LONG_NAME = 'María de los Ángeles Fernández-Rodríguez';
 
-export function defineTour(
+export function defineScenario(
   visitStates: (openPhone: OpenPhone, visitState: VisitState) => Promise<void>,
-): Tour {
+): Scenario {
   return (openPhone, inspectState) =>
     visitStates(openPhone, async (phone, stateName, readyText) => {
       await phone.getText(readyText).waitFor();
