@@ -12,8 +12,10 @@ test.each([
   expect(redactText(`failed for ${secret} here`)).toBe('failed for [redacted] here');
 });
 
-test('keeps function names and short line numbers', () => {
-  const frame = 'at createActivationNotification (index.js:120:15)';
-
+test.each([
+  'at createActivationNotification (index.js:120:15)',
+  'at sendFix (address at index.android.bundle:1:2345678)',
+  'at sendFix (address at main.jsbundle:1:2345678)',
+])('keeps the stack frame "%s"', (frame) => {
   expect(redactText(frame)).toBe(frame);
 });

@@ -3,8 +3,8 @@ const SENSITIVE_PATTERNS = [
   /\b(?=[\w-]*\d)[\w-]{20,}/g,
   // Coordinates.
   /-?\d{1,3}\.\d{2,}/g,
-  // Phone numbers and sign-in codes.
-  /\+?\(?\d(?:[ ().-]{0,2}\d){5,}/g,
+  // Phone numbers and sign-in codes, but not the line and column that a source map needs.
+  /(?<!(?:bundle|\.js):[\d:]*)\+?\(?\d(?:[ ().-]{0,2}\d){5,}/g,
 ];
 
 const SENSITIVE_TEXT = new RegExp(

@@ -32,3 +32,20 @@ test.each(['a\nb', 'a\r\nb', 'a\u2028b', 'a\u0085b'])(
     expect(createSmsFromUserText(text)).toMatch(/^a b invited you to "a b" at a b on/);
   },
 );
+
+test.each(['+19005550143', '(900) 555-0143', '900.555.0143', '٩٠٠٥٥٥٠١٤٣'])(
+  'the number %s in user text is masked',
+  (number) => {
+    expect(createSmsFromUserText(`Call ${number}`)).toMatch(/^Call \*{3} invited you/);
+  },
+);
+
+test.each(['Dinner 7:30', '18 de Julio 1234'])('the user text "%s" is unchanged', (text) => {
+  expect(createSmsFromUserText(text)).toContain(`"${text}"`);
+});
+
+test('characters that expand under NFKC cannot lengthen the message', () => {
+  expect(createSmsFromUserText('\uFDFA'.repeat(60)).length).toBeLessThanOrEqual(
+    createSmsFromUserText('x'.repeat(60)).length,
+  );
+});

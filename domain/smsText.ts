@@ -1,13 +1,22 @@
 import { CODE_LIFETIME_MS } from './limits';
 import type { Meeting } from './meeting';
-import { normalizeText } from './text';
+import { normalizeText, truncateText } from './text';
 import { MINUTE_MS } from './time';
 
 type MeetingSummary = Pick<Meeting, 'title' | 'place' | 'startAt' | 'timeZone'>;
 
-/** Keeps user text on one line, and spaces out dots and colons so that no phone links it. */
+/** Bounds the number of billed segments; NFKC can expand one character to 18. */
+const MAX_SMS_FIELD_LENGTH = 60;
+const DIALLABLE_NUMBER = /\+?\(?\p{Nd}(?:[ ()./\p{Pd}]{0,2}\p{Nd}){6,}/gu;
+/** A colon between digits is a time of day. */
+const URL_PUNCTUATION = /[.。](?=\S)|(?<!\d):(?=\S)|:(?=[^\s\d])/g;
+
+/** Keeps user text on one line, without anything that a phone would turn into a link. */
 function sanitizeSmsText(text: string): string {
-  return normalizeText(text.normalize('NFKC')).replace(/([.。:])(?=\S)/g, '$1 ');
+  const plainText = normalizeText(text.normalize('NFKC'))
+    .replace(DIALLABLE_NUMBER, '***')
+    .replace(URL_PUNCTUATION, '$& ');
+  return truncateText(plainText, MAX_SMS_FIELD_LENGTH);
 }
 
 /** The start in the meeting's time zone, such as "Fri, Jan 15, 7:30 PM GMT-3". */
