@@ -38,6 +38,8 @@ export const refusalReasonSchema = z.enum([
   'invite-unknown',
   'invite-other-number',
   'invite-removed',
+  'invite-expired',
+  'invite-cancelled',
   'invite-answered',
   'not-sharing',
   'location-not-permitted',

@@ -44,7 +44,7 @@ export type InvitationPerson = z.infer<typeof invitationPersonSchema>;
 /** What an invitee may see of a meeting. */
 export const invitationSchema = z.object({
   meetingId: z.string(),
-  status: z.enum(['invited', 'joined', 'declined', 'left', 'full', 'expired', 'cancelled']),
+  status: z.enum(['invited', 'joined', 'declined', 'left', 'full']),
   title: makeOptional(z.string()),
   place: placeSchema,
   startAt: z.number(),

@@ -5,6 +5,7 @@ import {
   readdirSync,
   readFileSync,
   rmSync,
+  statSync,
   truncateSync,
   writeFileSync,
 } from 'node:fs';
@@ -52,15 +53,22 @@ function readRegionName() {
   return JSON.parse(readFileSync(path.join(outputDirectory, REGION_FILE_NAME), 'utf8')).name;
 }
 
-/** The build must print one line, exit with 1, and add or remove no file. */
+function listEntries() {
+  return readdirSync(testDirectory, { recursive: true, encoding: 'utf8' }).map((name) => {
+    const { size, mtimeMs } = statSync(path.join(testDirectory, name));
+    return { name, size, mtimeMs };
+  });
+}
+
+/** The build must print one line, exit with 1, and add, change or remove no file. */
 function expectRefusal(expectedMessage: string) {
-  const expectedPaths = readdirSync(testDirectory, { recursive: true });
+  const expectedEntries = listEntries();
 
   const { status, stderr } = runBuild();
 
   expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(expectedMessage)]);
   expect(status).toBe(1);
-  expect(readdirSync(testDirectory, { recursive: true })).toEqual(expectedPaths);
+  expect(listEntries()).toEqual(expectedEntries);
 }
 
 beforeAll(() => {

@@ -46,6 +46,8 @@ const TEXT_BY_REASON: Record<RefusalReason, string> = {
   'invite-unknown': 'This link doesn’t lead to an invitation. Check that it’s complete.',
   'invite-other-number': 'Invitations only work for the number they were sent to.',
   'invite-removed': 'The organizer took this invitation back.',
+  'invite-expired': 'The meeting is over, so its link no longer works.',
+  'invite-cancelled': 'The organizer called it off.',
   'invite-answered': 'That person has already answered.',
   'not-sharing': 'You’re not sharing your location.',
   'location-not-permitted': 'Nearly needs precise location for that. You can allow it in Settings.',

@@ -4,15 +4,15 @@ import type { EmptyStateProps } from '../components/EmptyState';
 import { getReasonText } from '../errors/getErrorText';
 
 const CLOSED_STATES: Partial<Record<Invitation['status'] | RefusalReason, EmptyStateProps>> = {
-  expired: {
+  'invite-expired': {
     icon: 'hourglass',
     title: 'This invitation has expired',
-    message: 'The meeting is over, so its link no longer works.',
+    message: getReasonText('invite-expired'),
   },
-  cancelled: {
+  'invite-cancelled': {
     icon: 'close-circle',
     title: 'This meeting was cancelled',
-    message: 'The organizer called it off.',
+    message: getReasonText('invite-cancelled'),
   },
   full: {
     icon: 'people',

@@ -14,6 +14,7 @@ const DEV_SETTINGS: Settings = {
   ANDROID_CERT_FINGERPRINTS: [Array(32).fill('00').join(':')],
   SUPPORT_EMAIL: 'support@nearly.example',
   DAILY_CODE_LIMIT: 5_000,
+  DAILY_INVITATION_LIMIT: 10_000,
 };
 
 async function addToOutbox(collectionName: string, message: object): Promise<void> {

@@ -25,6 +25,7 @@ const settingsSchema = z.object({
   SUPPORT_EMAIL: z.email(),
   SMS_ALLOWED_COUNTRIES: upperCaseListSchema.pipe(z.array(countrySchema)).optional(),
   DAILY_CODE_LIMIT: z.coerce.number().int().positive().default(5_000),
+  DAILY_INVITATION_LIMIT: z.coerce.number().int().positive().default(10_000),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
 
@@ -22,7 +20,7 @@ function createContext(): ServerContext {
       secret: config.PUSH_GATEWAY_SECRET,
     }),
     getNow: Date.now,
-    ...createRegionLoaders(path.join(__dirname, 'region')),
+    ...createRegionLoaders(),
   };
 }
 

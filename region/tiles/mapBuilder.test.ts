@@ -6,13 +6,12 @@ import { PbfReader } from 'pbf';
 import { FileSource, PMTiles } from 'pmtiles';
 
 import type { Coordinates } from '../../domain/geo';
+import { CAFE } from '../../tests/support/fixtures';
 import { ensureSampleRegion } from '../ensureSampleRegion';
 import type { Polygon } from '../geometry';
 import { containsPoint } from '../osm/osmGeometry';
 import { MAP_FILE_NAME } from '../regionDirectory';
 import { getTileAddress } from './tileSet';
-
-const OLD_TOWN = { lat: -34.90567, lon: -56.20469 };
 
 async function readLayer(layerName: string, point: Coordinates, zoom: number) {
   const content = readFileSync(path.join(ensureSampleRegion(), MAP_FILE_NAME));
@@ -43,13 +42,13 @@ test.each([
   ['land', { kind: 'park' }],
   ['buildings', {}],
 ])('the layer %s has %j at zoom 14', async (layerName, expectedProperties) => {
-  const features = await readLayer(layerName, OLD_TOWN, 14);
+  const features = await readLayer(layerName, CAFE, 14);
 
   expect(features.map(({ properties }) => properties)).toContainEqual(expectedProperties);
 });
 
 test('zoom 8 has main roads and no minor streets', async () => {
-  const kinds = (await readLayer('streets', OLD_TOWN, 8)).map(({ properties }) => properties?.kind);
+  const kinds = (await readLayer('streets', CAFE, 8)).map(({ properties }) => properties?.kind);
 
   expect(kinds).toContain('primary');
   expect(kinds).not.toContain('residential');
@@ -79,5 +78,5 @@ test.each([
 });
 
 test('the world outline has borders at zoom 0', async () => {
-  expect(await readLayer('world_borders', OLD_TOWN, 0)).not.toEqual([]);
+  expect(await readLayer('world_borders', CAFE, 0)).not.toEqual([]);
 });

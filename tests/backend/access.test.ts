@@ -1,6 +1,6 @@
 import { changeSharing, createAccount, readInvite, setUpMeeting } from './support/scenarios';
 import { callFunction, getRefusal } from './support/server';
-import { createValidInputs } from './support/validInputs';
+import { readValidInputs } from './support/validInputs';
 import { callableSchemas, type CallableName } from '../../domain/callables';
 import type { User } from '../../domain/user';
 
@@ -37,8 +37,7 @@ beforeEach(async () => {
 });
 
 async function expectRefusals(caller: User | undefined, names: CallableName[], reason: string) {
-  const { meetingId, participantId } = await readInvite(scenario.meetingId, scenario.invitee.phone);
-  const inputs = createValidInputs(meetingId, participantId);
+  const inputs = await readValidInputs(scenario);
   for (const name of names) {
     expect([name, await getRefusal(callFunction(caller, name, inputs[name]))]).toEqual([
       name,

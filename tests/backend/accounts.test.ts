@@ -1,6 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 
-import type { User } from '../../domain/user';
+import { DAY_MS } from '../../domain/time';
 import { readMeeting } from '../../functions/src/meetings/meetingRecord';
 import { sweepExpiredData } from '../../functions/src/schedule/sweepExpiredData';
 import {
@@ -10,26 +10,21 @@ import {
   getUsers,
 } from '../../functions/src/shared/collections';
 import { readDocument, readDocuments } from '../../functions/src/shared/database';
-import { createGroup } from '../support/fixtures';
+import { createGroup, PHONE } from '../support/fixtures';
 import {
   addGuest,
   createAccount,
-  createMeetingInput,
   invitePhones,
   listPositionOwners,
+  organizeMeeting,
   readInvite,
   readUser,
+  setUpEmptyMeeting,
   setUpMeeting,
   sharePosition,
   signIn,
 } from './support/scenarios';
 import { callFunction, findDocumentPaths, server } from './support/server';
-
-async function organizeMeeting(organizer: User) {
-  const input = createMeetingInput();
-  await callFunction(organizer, 'createMeeting', input);
-  return input.meetingId;
-}
 
 /** Gives Zelda a row in every possible state, a position, a group, a contact label and a log. */
 async function setUpAccountInEveryState() {
@@ -76,7 +71,7 @@ describe('deleteAccount', () => {
   });
 
   test.each(['Contact label', 'device-token', '/fixes/', '/etas/'])(
-    'leaves no trace of %s',
+    'leaves no document containing %s',
     async (text) => {
       const { zelda } = await setUpAccountInEveryState();
 
@@ -100,13 +95,50 @@ describe('deleteAccount', () => {
     expect(identities).toEqual(Array(5).fill({ displayName: 'Former member' }));
   });
 
-  test('hands an organized meeting over', async () => {
+  test('transfers an open meeting to the longest-joined guest', async () => {
     const { organizer, meetingId } = await setUpMeeting();
     await addGuest(organizer, meetingId, 'Abe');
 
     await callFunction(organizer, 'deleteAccount');
 
     expect(await readMeeting(meetingId)).toMatchObject({ organizerId: 'gabe', status: 'active' });
+  });
+
+  test("gives no guest the numbers of the organizer's past meeting", async () => {
+    const { organizer, invitee, meetingId } = await setUpMeeting();
+    await callFunction(organizer, 'endMeeting', { meetingId });
+
+    await callFunction(organizer, 'deleteAccount');
+
+    expect((await readInvite(meetingId, invitee.phone)).inviterId).toBe('no-organizer');
+  });
+
+  test('leaves the uid only in the deletion request', async () => {
+    const { zelda } = await setUpAccountInEveryState();
+
+    await callFunction(zelda, 'deleteAccount');
+
+    expect(await findDocumentPaths(zelda.id)).toEqual([`deletionRequests/${zelda.id}`]);
+  });
+
+  test('a meeting that nobody else joined is swept after seven days', async () => {
+    const { organizer, meetingId } = await setUpEmptyMeeting();
+    await invitePhones(organizer, meetingId, [PHONE]);
+    await callFunction(organizer, 'deleteAccount');
+
+    await sweepExpiredData(server.context, server.now + 7 * DAY_MS);
+
+    expect(await findDocumentPaths(meetingId)).toEqual([]);
+  });
+
+  test("a past meeting stays in a guest's history", async () => {
+    const { organizer, meetingId } = await setUpMeeting();
+    await callFunction(organizer, 'endMeeting', { meetingId });
+    await callFunction(organizer, 'deleteAccount');
+
+    await sweepExpiredData(server.context, server.now + 7 * DAY_MS);
+
+    expect((await readMeeting(meetingId)).joinedUserIds).toEqual(['gabe']);
   });
 
   test('deletes the Auth user and marks the request done', async () => {
@@ -121,7 +153,7 @@ describe('deleteAccount', () => {
     });
   });
 
-  test('cuts access even when the clean-up fails', async () => {
+  test('revokes access even when the clean-up fails', async () => {
     const { guest, meetingId } = await setUpMeeting();
     await sharePosition(guest, meetingId);
     await getParticipants(meetingId).withConverter(null).doc('corrupt').set({});

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../domain/time';
 import { getParticipants } from '../../functions/src/shared/collections';
 import { readDocuments } from '../../functions/src/shared/database';
-import { createPhoneNumbers } from '../support/fixtures';
+import { createPhoneNumbers, PHONE } from '../support/fixtures';
 import {
   getScheduledFields,
   invitePhones,
@@ -14,8 +14,6 @@ import {
   setUpMeeting,
 } from './support/scenarios';
 import { callFunction, getRefusal, server } from './support/server';
-
-const PHONE = '+12025550143';
 
 async function countParticipants(meetingId: string) {
   return (await readDocuments(getParticipants(meetingId))).length;
@@ -61,6 +59,7 @@ describe('createInvites', () => {
     ]);
 
     expect(results).toMatchObject([{ phone: PHONE, status: 'sent' }]);
+    expect(await countParticipants(meetingId)).toBe(2);
   });
 
   test('a number that is in the meeting gets no second SMS', async () => {
@@ -190,18 +189,20 @@ describe('getInvite', () => {
 
   test('the link expires with the meeting, before the scheduler runs', async () => {
     const { invitee, meetingId } = await setUpMeeting();
+    const { token } = await readInvite(meetingId, invitee.phone);
     server.now += 12 * HOUR_MS;
 
-    expect(await callFunction(invitee, 'getInvite', { meetingId })).toMatchObject({
-      status: 'expired',
-      participants: [],
-    });
+    expect(await getRefusal(callFunction(invitee, 'getInvite', { inviteToken: token }))).toBe(
+      'invite-expired',
+    );
   });
 
   test('reports a cancellation', async () => {
     const { organizer, invitee, meetingId } = await setUpMeeting(getScheduledFields());
     await callFunction(organizer, 'cancelMeeting', { meetingId });
 
-    expect((await callFunction(invitee, 'getInvite', { meetingId })).status).toBe('cancelled');
+    expect(await getRefusal(callFunction(invitee, 'getInvite', { meetingId }))).toBe(
+      'invite-cancelled',
+    );
   });
 });

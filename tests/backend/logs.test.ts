@@ -8,8 +8,7 @@ import {
 import { callFunction, getRefusal, server } from './support/server';
 import { getErrorLogs } from '../../functions/src/shared/collections';
 import { readDocuments } from '../../functions/src/shared/database';
-
-const PHONE = '+12025550143';
+import { PHONE } from '../support/fixtures';
 
 test('a failed code SMS is logged without the code and the number', async () => {
   server.failingPhones = [PHONE];

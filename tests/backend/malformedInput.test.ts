@@ -1,12 +1,20 @@
 import fc from 'fast-check';
 
-import { readInvite, setUpMeeting } from './support/scenarios';
+import { setUpMeeting } from './support/scenarios';
 import { callFunction, getRefusal } from './support/server';
-import { createValidInputs } from './support/validInputs';
+import { readValidInputs } from './support/validInputs';
 import { callableSchemas, type CallableName } from '../../domain/callables';
 import { refusalReasonSchema } from '../../domain/errors';
+import type { User } from '../../domain/user';
+import { getMeetings, getRateCounters, getUsers } from '../../functions/src/shared/collections';
+import { deleteInPages } from '../../functions/src/shared/paging';
 
-const CLEAR_OUTCOMES = [undefined, ...refusalReasonSchema.exclude(['server-error']).options];
+const EXPECTED_REASONS = refusalReasonSchema.exclude([
+  'server-error',
+  'account-deleted',
+  'rate-limited',
+]).options;
+const PROPERTY_OPTIONS = { seed: 20_270_109, numRuns: 60 };
 
 const arbitraryValue = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
@@ -38,18 +46,28 @@ function createMutations(validValue: unknown): fc.Arbitrary<unknown> {
   return fc.oneof(arbitraryValue, ...fieldMutations);
 }
 
-test.each(Object.keys(callableSchemas) as CallableName[])(
-  '%s never answers malformed input with an internal error',
-  async (name) => {
-    const { organizer, invitee, meetingId } = await setUpMeeting();
-    const { participantId } = await readInvite(meetingId, invitee.phone);
-    const validInput = createValidInputs(meetingId, participantId)[name];
+/** Undoes whatever would keep a later run from reaching the handler's writes. */
+async function resetCaller(user: User, createdMeetingId: string) {
+  await Promise.all([
+    getUsers().doc(user.id).set(user),
+    getMeetings().doc(createdMeetingId).delete(),
+    deleteInPages(getRateCounters()),
+  ]);
+}
 
-    await fc.assert(
-      fc.asyncProperty(createMutations(validInput), async (input) => {
-        expect(CLEAR_OUTCOMES).toContain(await getRefusal(callFunction(organizer, name, input)));
-      }),
-      { seed: 20_270_109, numRuns: 60 },
-    );
+test.each(Object.keys(callableSchemas) as CallableName[])(
+  '%s refuses malformed input with a reason, and never fails internally',
+  async (name) => {
+    const scenario = await setUpMeeting();
+    const validInputs = await readValidInputs(scenario);
+
+    const property = fc.asyncProperty(createMutations(validInputs[name]), async (input) => {
+      const reason = await getRefusal(callFunction(scenario.organizer, name, input));
+
+      const isValid = callableSchemas[name].input.safeParse(input).success;
+      expect(isValid ? [undefined, ...EXPECTED_REASONS] : EXPECTED_REASONS).toContain(reason);
+      if (isValid) await resetCaller(scenario.organizer, validInputs.createMeeting.meetingId);
+    });
+    await fc.assert(property, PROPERTY_OPTIONS);
   },
 );

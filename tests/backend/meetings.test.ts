@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import { readMeeting } from '../../functions/src/meetings/meetingRecord';
 import { getParticipants } from '../../functions/src/shared/collections';
 import { readDocuments } from '../../functions/src/shared/database';
-import { getPointAt, PARK } from '../support/fixtures';
+import { getPointAt, PARK, PHONE } from '../support/fixtures';
 import {
   createAccount,
   createMeetingInput,
@@ -96,11 +96,13 @@ describe('createMeeting', () => {
 describe('updateMeeting', () => {
   test('a new place reroutes everyone who shares', async () => {
     const { organizer, guest, input, meetingId } = await setUpMeeting();
-    await sharePosition(guest, meetingId);
+    for (const user of [organizer, guest]) await sharePosition(user, meetingId);
 
     await callFunction(organizer, 'updateMeeting', { ...input, place: PARK });
 
-    expect((await readEta(meetingId, guest))?.distanceM).toBeLessThan(4_000);
+    for (const user of [organizer, guest]) {
+      expect((await readEta(meetingId, user))?.distanceM).toBeLessThan(4_000);
+    }
   });
 
   test('a new place leaves an arrival at the old one recorded', async () => {
@@ -184,7 +186,9 @@ describe('startMeeting', () => {
 
   test('succeeds when the push fails', async () => {
     const { organizer, meetingId } = await setUpMeeting(getScheduledFields());
-    server.context.pushSender = { send: () => Promise.reject(new Error('gateway down')) };
+    server.context.pushSender = {
+      send: () => Promise.reject(new Error('push gateway is unreachable')),
+    };
 
     expect(
       await getRefusal(callFunction(organizer, 'startMeeting', { meetingId })),
@@ -222,18 +226,35 @@ describe('endMeeting', () => {
 });
 
 describe('cancelMeeting', () => {
-  test('pushes once to guests with the app and texts those without', async () => {
+  async function cancelWithGuests() {
     const { organizer, meetingId } = await setUpMeeting(getScheduledFields());
-    await invitePhones(organizer, meetingId, ['+12025550143']);
+    await invitePhones(organizer, meetingId, [PHONE]);
+    clearMessages();
+    await callFunction(organizer, 'cancelMeeting', { meetingId });
+    return { organizer, meetingId };
+  }
+
+  test('pushes to guests with the app', async () => {
+    await cancelWithGuests();
+
+    expect(listPushes()).toEqual(['cancelled to gabe', 'cancelled to ivy']);
+  });
+
+  test('texts guests without the app', async () => {
+    await cancelWithGuests();
+
+    expect(server.smsMessages).toEqual([
+      { phone: PHONE, text: expect.stringContaining('Olga cancelled "Dinner"') },
+    ]);
+  });
+
+  test('a retry sends nothing', async () => {
+    const { organizer, meetingId } = await cancelWithGuests();
     clearMessages();
 
     await callFunction(organizer, 'cancelMeeting', { meetingId });
-    await callFunction(organizer, 'cancelMeeting', { meetingId });
 
-    expect(listPushes()).toEqual(['cancelled to gabe', 'cancelled to ivy']);
-    expect(server.smsMessages).toEqual([
-      { phone: '+12025550143', text: expect.stringContaining('Olga cancelled "Dinner"') },
-    ]);
+    expect([...server.pushes, ...server.smsMessages]).toEqual([]);
   });
 
   test('is refused for an active meeting', async () => {

@@ -17,17 +17,29 @@ import {
 } from './support/scenarios';
 import { callFunction, getRefusal, server } from './support/server';
 
-test('joining publishes the name and clears the invitation', async () => {
-  const { invitee, meetingId } = await setUpMeeting();
+describe('joinMeeting', () => {
+  async function joinAsInvitee() {
+    const { invitee, meetingId } = await setUpMeeting();
+    await callFunction(invitee, 'joinMeeting', { meetingId });
+    return { invitee, participant: await readParticipant(meetingId, invitee.phone) };
+  }
 
-  await callFunction(invitee, 'joinMeeting', { meetingId });
-
-  expect(await readParticipant(meetingId, invitee.phone)).toMatchObject({
-    state: 'joined',
-    displayName: 'Ivy',
-    sharing: false,
+  test('publishes the name', async () => {
+    expect((await joinAsInvitee()).participant).toMatchObject({
+      state: 'joined',
+      displayName: 'Ivy',
+    });
   });
-  expect((await readUser(invitee))?.invitedMeetingIds).toEqual([]);
+
+  test('leaves sharing off until the phone turns it on', async () => {
+    expect((await joinAsInvitee()).participant?.sharing).toBe(false);
+  });
+
+  test('takes the invitation off Home', async () => {
+    const { invitee } = await joinAsInvitee();
+
+    expect((await readUser(invitee))?.invitedMeetingIds).toEqual([]);
+  });
 });
 
 test('19 people can join at once', async () => {
@@ -87,7 +99,7 @@ describe('when the organizer leaves', () => {
     });
   });
 
-  test('the invites pass on without their labels', async () => {
+  test('the invites are transferred without their labels', async () => {
     const { organizer, invitee, meetingId } = await setUpMeeting();
 
     await callFunction(organizer, 'leaveMeeting', { meetingId });
@@ -127,7 +139,7 @@ describe('removeParticipant', () => {
     expect((await readUser(invitee))?.invitedMeetingIds).toEqual([]);
   });
 
-  test('the old link stays dead when the number is invited again', async () => {
+  test('the old link remains invalid when the number is invited again', async () => {
     const { organizer, invitee, meetingId } = await setUpMeeting();
     const oldInvite = await readInvite(meetingId, invitee.phone);
     await callFunction(organizer, 'removeParticipant', oldInvite);

@@ -7,6 +7,7 @@ import { sweepExpiredData } from '../../functions/src/schedule/sweepExpiredData'
 import { getMeetings } from '../../functions/src/shared/collections';
 import { PAGE_SIZE } from '../../functions/src/shared/paging';
 import { createScheduledMeeting } from '../support/fixtures';
+import { listRequiredIndexes } from '../support/indexes';
 import {
   createAccount,
   getScheduledFields,
@@ -17,7 +18,7 @@ import {
   setUpMeeting,
   sharePosition,
 } from './support/scenarios';
-import { callFunction, server } from './support/server';
+import { BACKEND_PROJECT_ID, callFunction, server } from './support/server';
 
 describe('advanceMeetings', () => {
   test.each([
@@ -118,4 +119,12 @@ describe('sweepExpiredData', () => {
 
     expect((await getFirestore().listCollections()).map(({ id }) => id)).toEqual(expectedIds);
   });
+});
+
+test('the index check that ends each suite sees the queries that ran', async () => {
+  await advanceMeetings(server.context, server.now);
+
+  expect(await listRequiredIndexes(BACKEND_PROJECT_ID)).toContain(
+    'meetings (COLLECTION): status ASCENDING, startAt ASCENDING',
+  );
 });

@@ -61,7 +61,7 @@ describe('setSharing', () => {
     expect(await listPositionOwners(meetingId)).toEqual(['gabe', 'gabe']);
   });
 
-  test('a changedAt far in the future cannot block a later pause', async () => {
+  test('a changedAt far in the future does not block a pause a minute later', async () => {
     const { guest, meetingId } = await setUpMeeting();
     await callFunction(guest, 'setSharing', {
       meetingId,
@@ -127,7 +127,7 @@ describe('computeEta', () => {
     expect(await readEta(meetingId, guest)).toEqual({ ...lastEta, isAvailable: false });
   });
 
-  test('outside the region no time is invented', async () => {
+  test('outside the region etaSeconds is undefined', async () => {
     const { guest, meetingId } = await setUpMeeting();
 
     await sharePosition(guest, meetingId, OUTSIDE_REGION);
@@ -156,6 +156,15 @@ describe('computeEta', () => {
     expect(await listPositionOwners(meetingId)).toEqual([]);
   });
 
+  test('a route for the previous travel mode does not overwrite the new one', async () => {
+    const { guest, meetingId } = await setUpMeeting();
+    interruptNextRoute(() => callFunction(guest, 'setTravelMode', { meetingId, mode: 'walk' }));
+
+    await sharePosition(guest, meetingId);
+
+    expect((await readEta(meetingId, guest))?.mode).toBe('walk');
+  });
+
   test('a route to the previous place does not overwrite the new one', async () => {
     const { organizer, guest, input, meetingId } = await setUpMeeting();
     interruptNextRoute(() => callFunction(organizer, 'updateMeeting', { ...input, place: PARK }));
@@ -180,20 +189,25 @@ test('setTravelMode reroutes, and walking takes longer than cycling', async () =
 });
 
 describe('estimateTravelTime', () => {
-  test('answers before activation and stores no position', async () => {
+  test('answers before activation', async () => {
     const { guest, meetingId } = await setUpMeeting(getScheduledFields());
-    const origin = getPointAt(5_000);
 
-    const { etaSeconds } = await callFunction(guest, 'estimateTravelTime', {
+    const estimate = await callFunction(guest, 'estimateTravelTime', {
       meetingId,
-      ...origin,
+      ...getPointAt(5_000),
     });
 
-    expect(etaSeconds).toBeGreaterThan(300);
-    expect([
-      ...(await findDocumentPaths(String(origin.lon))),
-      ...(await listPositionOwners(meetingId)),
-    ]).toEqual([]);
+    expect(estimate.etaSeconds).toBeGreaterThan(300);
+  });
+
+  test('stores no position', async () => {
+    const { guest, meetingId } = await setUpMeeting();
+    const origin = getPointAt(5_000);
+
+    await callFunction(guest, 'estimateTravelTime', { meetingId, ...origin });
+
+    expect(await findDocumentPaths(String(origin.lon))).toEqual([]);
+    expect(await listPositionOwners(meetingId)).toEqual([]);
   });
 
   test('is refused outside the region', async () => {

@@ -9,8 +9,7 @@ import {
 } from './support/scenarios';
 import { callFunction, findDocumentPaths, getRefusal, server } from './support/server';
 import { MINUTE_MS } from '../../domain/time';
-
-const PHONE = '+12025550143';
+import { PHONE } from '../support/fixtures';
 
 function submitCode(code: string) {
   return getRefusal(callFunction(undefined, 'verifyCode', { phone: PHONE, code }));

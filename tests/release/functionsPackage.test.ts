@@ -59,12 +59,12 @@ test('its region data serves a search and a route', () => {
   buildSync(
     getBundleOptions(
       path.join(REPOSITORY_ROOT, 'functions/src/shared/regionLoaders.ts'),
-      path.join(directory, 'loaders.js'),
+      path.join(directory, 'dist/loaders.js'),
     ),
   );
 
   const etaSeconds = runAsInstance(`
-    const { getPlaceIndex, getRouter } = require('./loaders').createRegionLoaders('dist/region');
+    const { getPlaceIndex, getRouter } = require('./dist/loaders').createRegionLoaders();
     Promise.all([getPlaceIndex(), getRouter()]).then(async ([placeIndex, router]) => {
       const places = placeIndex.searchPlaces('cafe');
       console.log((await router.computeRoute(places[0], places[5], 'walk')).etaSeconds.toFixed());

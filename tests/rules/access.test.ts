@@ -1,13 +1,16 @@
 import {
+  ACCOUNT_HOLDERS,
   createFixData,
   createGroupData,
+  createSeedDocuments,
+  getFirestoreAs,
+  isAllowed,
   listAllowedRoles,
-  ROLES,
   seedDocuments,
+  SERVER_COLLECTIONS,
 } from './environment';
 
 const MEMBERS = ['joined', 'paused', 'organizer'];
-const ACCOUNT_HOLDERS = ROLES.filter((role) => role !== 'signed-out' && role !== 'deleted');
 
 describe.each([
   {
@@ -66,16 +69,14 @@ describe.each([
     updaters: [],
     deleters: [],
   },
-  ...['deletionRequests', 'verificationCodes', 'rateLimits', 'errorLogs', 'devSmsOutbox'].map(
-    (name) => ({
-      path: `${name}/joined`,
-      readers: [],
-      listers: [],
-      change: { count: 0 },
-      updaters: [],
-      deleters: [],
-    }),
-  ),
+  ...SERVER_COLLECTIONS.map((name) => ({
+    path: `${name}/joined`,
+    readers: [],
+    listers: [],
+    change: { count: 0 },
+    updaters: [],
+    deleters: [],
+  })),
 ])('$path', ({ path, readers, listers, change, updaters, deleters }) => {
   test(`can be read by [${readers}]`, async () => {
     expect(await listAllowedRoles((firestore) => firestore.doc(path).get())).toEqual(readers);
@@ -94,25 +95,49 @@ describe.each([
   });
 
   test(`can be deleted by [${deleters}]`, async () => {
-    expect(await listAllowedRoles((firestore) => firestore.doc(path).delete())).toEqual(deleters);
+    const allowedRoles = await listAllowedRoles(async (firestore) => {
+      await firestore.doc(path).delete();
+      await seedDocuments(createSeedDocuments());
+    });
+
+    expect(allowedRoles).toEqual(deleters);
+  });
+});
+
+test.each([
+  'users',
+  'meetings',
+  'meetings/m/participants',
+  'meetings/m/etas',
+  'invites',
+  ...SERVER_COLLECTIONS,
+])('%s refuses a document that claims ownership', async (collectionPath) => {
+  const allowedRoles = await listAllowedRoles((firestore, role) =>
+    firestore
+      .doc(`${collectionPath}/${role}`)
+      .set({ userId: role, inviterId: role, organizerId: role, joinedUserIds: [role] }),
+  );
+
+  expect(allowedRoles).toEqual([]);
+});
+
+test.each([
+  ['get', 'groups/own'],
+  ['delete', 'groups/own'],
+  ['get', 'invites/own'],
+] as const)('a deleted account cannot %s its remaining %s', async (operation, path) => {
+  await seedDocuments({
+    'groups/own': createGroupData('deleted'),
+    'invites/own': { inviterId: 'deleted' },
   });
 
-  test('its collection refuses a new document that claims ownership', async () => {
-    const allowedRoles = await listAllowedRoles((firestore, role) =>
-      firestore
-        .doc(path)
-        .parent.doc(role)
-        .set({
-          userId: role,
-          ownerId: role,
-          inviterId: role,
-          organizerId: role,
-          joinedUserIds: [role],
-        }),
-    );
+  expect(await isAllowed(getFirestoreAs('deleted').doc(path)[operation]())).toBe(false);
+});
 
-    expect(allowedRoles).toEqual([]);
-  });
+test('a deleted account cannot recreate its profile', async () => {
+  const profile = { displayName: 'Back', avatarColor: '#1A6FE0' };
+
+  expect(await isAllowed(getFirestoreAs('deleted').doc('users/deleted').set(profile))).toBe(false);
 });
 
 test('every account holder can create their own group', async () => {

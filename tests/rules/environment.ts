@@ -21,6 +21,15 @@ export const ROLES = [
   'organizer',
 ];
 
+export const ACCOUNT_HOLDERS = ROLES.filter((role) => role !== 'signed-out' && role !== 'deleted');
+export const SERVER_COLLECTIONS = [
+  'deletionRequests',
+  'verificationCodes',
+  'rateLimits',
+  'errorLogs',
+  'devSmsOutbox',
+];
+
 let environment: RulesTestEnvironment;
 const firestoreByRole = new Map<
   string,
@@ -50,11 +59,10 @@ export function createGroupData(ownerId: string, fields: object = {}) {
   };
 }
 
-function createSeedDocuments(): Record<string, object> {
-  const userIds = ROLES.filter((role) => role !== 'signed-out' && role !== 'deleted');
+export function createSeedDocuments(): Record<string, object> {
   return {
     ...Object.fromEntries(
-      userIds.map((id) => [
+      ACCOUNT_HOLDERS.map((id) => [
         `users/${id}`,
         { phone: '+12025550100', displayName: id, avatarColor: '#1A6FE0' },
       ]),
@@ -79,9 +87,7 @@ function createSeedDocuments(): Record<string, object> {
     'groups/g': createGroupData('joined'),
     'invites/t': { inviterId: 'organizer', meetingId: 'm' },
     ...Object.fromEntries(
-      ['deletionRequests', 'verificationCodes', 'rateLimits', 'errorLogs', 'devSmsOutbox'].map(
-        (name) => [`${name}/joined`, { userId: 'joined' }],
-      ),
+      SERVER_COLLECTIONS.map((name) => [`${name}/joined`, { userId: 'joined' }]),
     ),
   };
 }

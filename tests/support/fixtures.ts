@@ -12,6 +12,9 @@ import { AVATAR_COLORS, type User } from '../../domain/user';
 
 export const USER_ID = 'sam';
 export const MEETING_ID = 'meeting-1';
+/** The time at which every screen test starts. */
+export const NOW = Date.parse('2027-03-05T19:00:00Z');
+export const PHONE = '+12025550143';
 
 export const CAFE: Place = {
   providerId: 'node/1',
@@ -37,6 +40,7 @@ export const REGION: Region = {
   bounds: { west: -56.34, south: -34.96, east: -55.99, north: -34.81 },
 };
 
+export const POCITOS = { lat: -34.912, lon: -56.15 };
 export const OUTSIDE_REGION = { lat: -34.6, lon: -58.4 };
 
 /** A point relative to the café. Due east, the first 6 km are on land. */

@@ -14,7 +14,7 @@ function describeIndex(collectionGroup: string | undefined, { queryScope, fields
 }
 
 /** The emulator enforces no indexes, but it reports those that its queries would have needed. */
-export async function findUndeclaredIndexes(projectId: string) {
+export async function listRequiredIndexes(projectId: string) {
   const projectUrl = getEmulatorProjectUrl(TEST_PORTS, projectId);
   const response = await fetch(
     `${projectUrl}:indexUsage?database=projects/${projectId}/databases/(default)`,
@@ -22,7 +22,10 @@ export async function findUndeclaredIndexes(projectId: string) {
   if (!response.ok) throw new Error(`indexUsage responded with status ${response.status}`);
   const { reports = [] }: { reports?: { index: Index & { name: string } }[] } =
     await response.json();
+  return reports.map(({ index }) => describeIndex(index.name.split('/')[5], index));
+}
 
+export async function findUndeclaredIndexes(projectId: string) {
   const declaredIndexes = [
     ...declaration.indexes.map((index) => describeIndex(index.collectionGroup, index)),
     ...declaration.fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
@@ -31,9 +34,7 @@ export async function findUndeclaredIndexes(projectId: string) {
       ),
     ),
   ];
-  return reports
-    .map(({ index }) => describeIndex(index.name.split('/')[5], index))
-    .filter(
-      (description) => !description.startsWith('dev') && !declaredIndexes.includes(description),
-    );
+  return (await listRequiredIndexes(projectId)).filter(
+    (description) => !description.startsWith('dev') && !declaredIndexes.includes(description),
+  );
 }

@@ -92,7 +92,7 @@ export async function deleteAccount(call: UserCall<'deleteAccount'>): Promise<vo
     for (const meeting of meetings.docs) revokeAccess(transaction, meeting.id, user.id);
   });
 
-  // Access is cut and the request is stored, so the sweep finishes what fails here.
+  // Access is revoked and the request is stored, so the sweep finishes what fails here.
   await completeDeletion(context, request, now).catch((error: unknown) =>
     logFailure('completeDeletion', error),
   );

@@ -16,7 +16,7 @@ export async function propagateProfile(userId: string, now: number): Promise<voi
     .where('expiresAt', '>', new Date(now))
     .orderBy('expiresAt', 'desc');
 
-  await processInPages(openMeetings, (meeting) =>
+  const failureCount = await processInPages(openMeetings, (meeting) =>
     // Events arrive out of order, or after a deletion, so the profile is read again.
     runTransaction(async (transaction) => {
       const user = await readDocument(getUsers().doc(userId), transaction);
@@ -25,4 +25,6 @@ export async function propagateProfile(userId: string, now: number): Promise<voi
       for (const row of rows.docs) updateDocument(transaction, row.ref, getPublicProfile(user));
     }),
   );
+  // The trigger is retried only if it throws.
+  if (failureCount > 0) throw new Error(`failureCount (${failureCount}) must be 0`);
 }

@@ -1,8 +1,15 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import { RefusalError } from '../../../domain/errors';
 import type { User } from '../../../domain/user';
 import { getUsers } from '../shared/collections';
 import { readDocuments } from '../shared/database';
+
+/** An ID token outlives its account by up to an hour. */
+export function requireUser(user: User | undefined): User {
+  if (!user) throw new RefusalError('account-deleted', 'the account of the ID token was deleted');
+  return user;
+}
 
 export async function findUserByPhone(
   phone: string,

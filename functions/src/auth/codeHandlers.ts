@@ -6,31 +6,20 @@ import type { CallableOutput } from '../../../domain/callables';
 import { RefusalError } from '../../../domain/errors';
 import { CODE_LENGTH, CODE_LIFETIME_MS, MAX_CODE_ATTEMPT_COUNT } from '../../../domain/limits';
 import { createCodeSms } from '../../../domain/smsText';
-import { DAY_MS } from '../../../domain/time';
 import { findOrCreateUser } from '../accounts/findOrCreateUser';
 import { assertCountryAllowed } from '../limits/allowedCountries';
-import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
+import { consumeCodeQuota } from '../limits/smsQuotas';
 import { sendSms } from '../messaging/delivery';
 import type { PublicCall } from '../shared/callable';
 import { getVerificationCodes } from '../shared/collections';
 import { readDocument, runTransaction, updateDocument } from '../shared/database';
 import { computeKeyedHash } from '../shared/hashing';
 
-/** Narrow limits come first, so that refused requests do not use up the overall one. */
-async function consumeCodeLimits(call: PublicCall<'requestCode'>): Promise<void> {
-  const { context, input, clientAddress } = call;
-  if (clientAddress) await consumeRateLimit(context, RATE_LIMITS.codesPerAddress, clientAddress);
-  await consumeRateLimit(context, RATE_LIMITS.hourlyCodesPerNumber, input.phone);
-  await consumeRateLimit(context, RATE_LIMITS.dailyCodesPerNumber, input.phone);
-  const maxCount = context.settings.DAILY_CODE_LIMIT;
-  await consumeRateLimit(context, { name: 'codes overall', maxCount, windowMs: DAY_MS }, 'all');
-}
-
 /** Reads no user, so neither its result nor its duration shows whether the number has an account. */
 export async function requestCode(call: PublicCall<'requestCode'>): Promise<void> {
   const { context, input, now } = call;
   assertCountryAllowed(context, input.phone);
-  await consumeCodeLimits(call);
+  await consumeCodeQuota(context, input.phone, call.clientAddress);
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   await getVerificationCodes()

@@ -1,14 +1,11 @@
 import { redactText } from '../../../domain/redaction';
 import { DAY_MS } from '../../../domain/time';
-import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
 import type { UserCall } from '../shared/callable';
 import { getErrorLogs } from '../shared/collections';
 
 const ERROR_LOG_RETENTION_MS = 30 * DAY_MS;
 
-export async function reportError(call: UserCall<'reportError'>): Promise<void> {
-  const { context, user, input, now } = call;
-  await consumeRateLimit(context, RATE_LIMITS.reportError, user.id);
+export async function reportError({ user, input, now }: UserCall<'reportError'>): Promise<void> {
   await getErrorLogs().add({
     ...input,
     userId: user.id,

@@ -5,7 +5,6 @@ import { mergeByPhone } from '../../../domain/group';
 import type { Invite, InviteResult } from '../../../domain/invite';
 import type { Meeting } from '../../../domain/meeting';
 import { assertCountryAllowed } from '../limits/allowedCountries';
-import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
 import { assertOpen, assertOrganizer } from '../meetings/access';
 import { changeMeeting } from '../meetings/meetingRecord';
 import { addParticipant, assertCapacity } from '../participants/addParticipant';
@@ -26,7 +25,7 @@ function storeInvites({ user, input, now }: UserCall<'createInvites'>): Promise<
     const entries = mergeByPhone(input.invitees).map((invitee) => {
       const storedInvite = invites.find(({ phone }) => phone === invitee.phone);
       if (storedInvite && !storedInvite.isRemoved) return { invite: storedInvite, isNew: false };
-      // Inviting a removed number again issues a new link; the old one stays dead.
+      // Inviting a removed number again issues a new link; the old one remains invalid.
       if (storedInvite) transaction.delete(getInvites().doc(storedInvite.token));
       return { invite: addParticipant(transaction, meeting, invitee, now), isNew: true };
     });
@@ -48,7 +47,6 @@ export async function createInvites(
 ): Promise<CallableOutput<'createInvites'>> {
   const { context, user, input } = call;
   for (const { phone } of input.invitees) assertCountryAllowed(context, phone);
-  await consumeRateLimit(context, RATE_LIMITS.createInvites, user.id);
   const { meeting, entries } = await storeInvites(call);
 
   const results = entries.map(async ({ invite, isNew }): Promise<InviteResult> => {

@@ -6,7 +6,7 @@ import { createNotification } from '../../../domain/notification';
 import { createInvitationSms, getOrganizerName } from '../../../domain/smsText';
 import type { User } from '../../../domain/user';
 import { addInvitedMeeting, findUserByPhone } from '../accounts/users';
-import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
+import { consumeInvitationQuota } from '../limits/smsQuotas';
 import { sendPush, sendSms } from '../messaging/delivery';
 import { getInvites } from '../shared/collections';
 import type { ServerContext } from '../shared/context';
@@ -24,9 +24,7 @@ export async function deliverInvite(
   const invitee = await findUserByPhone(phone);
   if (invitee) await addInvitedMeeting(invitee.id, meeting.id);
 
-  await consumeRateLimit(context, RATE_LIMITS.invitationsPerPair, `${organizer.id} ${phone}`);
-  await consumeRateLimit(context, RATE_LIMITS.invitationsPerUser, organizer.id);
-  await consumeRateLimit(context, RATE_LIMITS.invitationsPerNumber, phone);
+  await consumeInvitationQuota(context, organizer.phone, phone);
 
   const inviteUrl = createInviteUrl(context.settings.LINK_ORIGIN, token);
   const pushText = `${getOrganizerName(organizer.displayName)} invited you. Tap to join.`;

@@ -1,6 +1,7 @@
 import { readOwnInvite } from './inviteLookup';
+import { RefusalError } from '../../../domain/errors';
 import type { Invitation } from '../../../domain/invite';
-import { isMeetingOpen, type Meeting } from '../../../domain/meeting';
+import { getMeetingStatus, isMeetingOpen, type Meeting } from '../../../domain/meeting';
 import { getRemainingCapacity, isAttending, type Participant } from '../../../domain/participant';
 import { createNotJoinedRefusal } from '../meetings/access';
 import { readMeeting } from '../meetings/meetingRecord';
@@ -8,14 +9,18 @@ import type { UserCall } from '../shared/callable';
 import { getParticipants } from '../shared/collections';
 import { readDocuments } from '../shared/database';
 
+function assertInviteValid(meeting: Meeting, now: number): void {
+  if (isMeetingOpen(meeting, now)) return;
+  throw new RefusalError(
+    meeting.status === 'cancelled' ? 'invite-cancelled' : 'invite-expired',
+    `status (${getMeetingStatus(meeting, now)}) must be scheduled or active`,
+  );
+}
+
 function getInvitationStatus(
-  meeting: Meeting,
   participants: Participant[],
   ownParticipant: Participant,
-  now: number,
 ): Invitation['status'] {
-  if (meeting.status === 'cancelled') return 'cancelled';
-  if (!isMeetingOpen(meeting, now)) return 'expired';
   if (!isAttending(ownParticipant) && getRemainingCapacity(participants) === 0) return 'full';
   return ownParticipant.state;
 }
@@ -26,22 +31,23 @@ export async function getInvite({ user, input, now }: UserCall<'getInvite'>): Pr
     readMeeting(meetingId),
     readDocuments(getParticipants(meetingId).orderBy('invitedAt')),
   ]);
+  assertInviteValid(meeting, now);
   const ownParticipant = participants.find(({ id }) => id === participantId);
   if (!ownParticipant) throw createNotJoinedRefusal(meetingId);
 
   const { title, place, startAt, endAt, activatedAt, timeZone } = meeting;
-  const listedParticipants = isMeetingOpen(meeting, now) ? participants.filter(isAttending) : [];
   return {
     meetingId,
-    status: getInvitationStatus(meeting, participants, ownParticipant, now),
+    status: getInvitationStatus(participants, ownParticipant),
     title,
     place,
     startAt,
     endAt,
     activatedAt,
     timeZone,
-    participants: listedParticipants.map(
-      ({ id, userId, state, displayName, avatarColor, phoneSuffix }) => ({
+    participants: participants
+      .filter(isAttending)
+      .map(({ id, userId, state, displayName, avatarColor, phoneSuffix }) => ({
         id,
         state,
         displayName,
@@ -49,7 +55,6 @@ export async function getInvite({ user, input, now }: UserCall<'getInvite'>): Pr
         phoneSuffix,
         isOrganizer: userId === meeting.organizerId,
         isSelf: id === participantId,
-      }),
-    ),
+      })),
   };
 }

@@ -1,10 +1,10 @@
 import ipaddr from 'ipaddr.js';
 
-const IPV6_PREFIX_BYTE_COUNT = 8;
+const IPV6_PREFIX_BYTE_COUNT = 7;
 
 /**
  * Identifies the client by the last `X-Forwarded-For` entry, which Google's front end appends;
- * earlier entries are client-supplied. An IPv6 client controls a whole /64, so that is its key.
+ * earlier entries are client-supplied. An IPv6 subscriber may hold a whole /56, so that is its key.
  */
 export function getClientAddress(forwardedFor: string | undefined): string | undefined {
   const address = forwardedFor?.split(',').at(-1)?.trim();

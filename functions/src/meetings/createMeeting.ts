@@ -2,21 +2,25 @@ import { getStatusFields } from './getStatusFields';
 import { RefusalError } from '../../../domain/errors';
 import type { Meeting } from '../../../domain/meeting';
 import { findScheduleRefusal } from '../../../domain/schedule';
-import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
+import { requireUser } from '../accounts/users';
 import { addParticipant } from '../participants/addParticipant';
 import { getJoinedFields } from '../participants/profileFields';
 import type { UserCall } from '../shared/callable';
-import { getMeetings } from '../shared/collections';
-import { readDocument, runTransaction } from '../shared/database';
+import { getMeetings, getUsers } from '../shared/collections';
+import { readDocumentPair, runTransaction } from '../shared/database';
 
 export async function createMeeting(call: UserCall<'createMeeting'>): Promise<void> {
-  const { context, user, now } = call;
+  const { user, now } = call;
   const { meetingId, ...details } = call.input;
-  await consumeRateLimit(context, RATE_LIMITS.createMeeting, user.id);
 
   await runTransaction(async (transaction) => {
     const reference = getMeetings().doc(meetingId);
-    const existingMeeting = await readDocument(reference, transaction);
+    // Reading the user here keeps a concurrent account deletion from missing the new meeting.
+    const [existingMeeting, currentUser] = await readDocumentPair(
+      [reference, getUsers().doc(user.id)],
+      transaction,
+    );
+    requireUser(currentUser);
     const isRetry = existingMeeting?.organizerId === user.id;
     if (isRetry) return;
     if (existingMeeting) {

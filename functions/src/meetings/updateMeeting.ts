@@ -7,7 +7,6 @@ import { createActivationNotification, createNotification } from '../../../domai
 import { isSamePlace } from '../../../domain/place';
 import { findScheduleRefusal } from '../../../domain/schedule';
 import { formatMeetingStart } from '../../../domain/smsText';
-import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
 import { notifyUsers, sendPush } from '../messaging/delivery';
 import type { UserCall } from '../shared/callable';
 import { getEtas } from '../shared/collections';
@@ -41,7 +40,6 @@ async function announceEdit(
 export async function updateMeeting(call: UserCall<'updateMeeting'>): Promise<void> {
   const { context, user, now } = call;
   const { meetingId, title, place, startAt, endAt, timeZone } = call.input;
-  await consumeRateLimit(context, RATE_LIMITS.updateMeeting, user.id);
 
   const { record, meeting, hasMoved } = await changeMeeting(meetingId, (transaction, record) => {
     const storedMeeting = record.meeting;

@@ -5,9 +5,8 @@ import { json } from 'node:stream/consumers';
 
 import { createGatewayPushSender, createGatewaySmsSender } from './gatewaySenders';
 import { createActivationNotification } from '../../../domain/notification';
-import { createMeeting } from '../../../tests/support/fixtures';
+import { createMeeting, PHONE } from '../../../tests/support/fixtures';
 
-const PHONE = '+12025550143';
 let server: Server;
 
 async function startGateway(writeResponse: (response: ServerResponse) => void) {
@@ -69,7 +68,7 @@ test('does not follow a redirect', async () => {
   await expect(createGatewaySmsSender(gateway).send(PHONE, 'Hi')).rejects.toThrow('status 307');
 });
 
-test('gives up after the timeout', async () => {
+test('rejects after the timeout', async () => {
   const { gateway } = await startGateway(() => undefined);
 
   await expect(

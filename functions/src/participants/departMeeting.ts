@@ -7,6 +7,9 @@ import { getInvites, getMeetings } from '../shared/collections';
 import { updateDocument } from '../shared/database';
 import { replaceShare } from '../sharing/shares';
 
+/** Matches no uid, so nobody can read the invites of a meeting that has it. */
+const NO_ORGANIZER_ID = 'no-organizer';
+
 /** Ends the user's access to the meeting and purges their position. */
 export function revokeAccess(transaction: Transaction, meetingId: string, userId: string): void {
   replaceShare(transaction, meetingId, userId, undefined);
@@ -16,8 +19,8 @@ export function revokeAccess(transaction: Transaction, meetingId: string, userId
 }
 
 /**
- * Takes the user out of the meeting. An organizer's role and invites pass to the longest-joined
- * participant; without one, an open meeting closes and its record is returned.
+ * Takes the user out of the meeting. In an open meeting, an organizer's role and invites pass to
+ * the longest-joined participant; without one, it closes and its record is returned.
  */
 export function departMeeting(
   transaction: Transaction,
@@ -29,19 +32,18 @@ export function departMeeting(
   revokeAccess(transaction, meeting.id, userId);
   if (meeting.organizerId !== userId) return undefined;
 
-  const successorId = meeting.joinedUserIds.find((joinedUserId) => joinedUserId !== userId);
+  const isOpen = isMeetingOpen(meeting, now);
+  const successorId = isOpen ? meeting.joinedUserIds.find((id) => id !== userId) : undefined;
+  const organizerId = successorId ?? NO_ORGANIZER_ID;
+  updateDocument(transaction, getMeetings().doc(meeting.id), { organizerId });
   for (const invite of invites) {
     // Labels come from the departing organizer's address book.
     updateDocument(transaction, getInvites().doc(invite.token), {
-      inviterId: successorId ?? userId,
+      inviterId: organizerId,
       label: undefined,
     });
   }
-  if (successorId) {
-    updateDocument(transaction, getMeetings().doc(meeting.id), { organizerId: successorId });
-    return undefined;
-  }
-  if (!isMeetingOpen(meeting, now)) return undefined;
+  if (!isOpen || successorId) return undefined;
   return closeMeeting(
     transaction,
     record,

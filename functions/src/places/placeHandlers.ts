@@ -1,13 +1,11 @@
 import type { CallableOutput } from '../../../domain/callables';
 import { createPinPlace } from '../../../domain/place';
-import { consumeRateLimit, RATE_LIMITS } from '../limits/rateLimits';
 import type { UserCall } from '../shared/callable';
 
 export async function searchPlaces(
   call: UserCall<'searchPlaces'>,
 ): Promise<CallableOutput<'searchPlaces'>> {
   const { q: query, lat, lon } = call.input;
-  await consumeRateLimit(call.context, RATE_LIMITS.search, call.user.id);
   const placeIndex = await call.context.getPlaceIndex();
   const origin = lat === undefined || lon === undefined ? undefined : { lat, lon };
   return { places: placeIndex.searchPlaces(query, origin) };
@@ -16,7 +14,6 @@ export async function searchPlaces(
 export async function reverseGeocode(
   call: UserCall<'reverseGeocode'>,
 ): Promise<CallableOutput<'reverseGeocode'>> {
-  await consumeRateLimit(call.context, RATE_LIMITS.search, call.user.id);
   const placeIndex = await call.context.getPlaceIndex();
   return { place: createPinPlace(call.input, placeIndex.findNearestAddress(call.input)) };
 }

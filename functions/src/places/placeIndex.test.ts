@@ -2,14 +2,12 @@ import fc from 'fast-check';
 
 import { createSearchEntry, readPlaceData } from './placeData';
 import { createPlaceIndex, loadPlaceIndex, type PlaceIndex } from './placeIndex';
-import { getDistanceM } from '../../../domain/geo';
+import { getDistanceM, pickCoordinates } from '../../../domain/geo';
 import { MAX_QUERY_LENGTH } from '../../../domain/limits';
 import { placeSchema } from '../../../domain/place';
 import { SUGGESTED_CATEGORIES } from '../../../domain/placeCategory';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
-
-const CAFE_BRASILERO = { lat: -34.90567, lon: -56.20469 };
-const POCITOS = { lat: -34.912, lon: -56.15 };
+import { CAFE, POCITOS } from '../../../tests/support/fixtures';
 
 let placeIndex: PlaceIndex;
 
@@ -50,7 +48,7 @@ describe('names', () => {
       name: 'Café Brasilero',
       category: 'Café',
       address: 'Ituzaingó 1447, Montevideo',
-      ...CAFE_BRASILERO,
+      ...pickCoordinates(CAFE),
     });
   });
 
@@ -67,7 +65,7 @@ describe('names', () => {
     expect(searchNames(query, createIndex([name, 'Other']))).toEqual([name]);
   });
 
-  test('does not forgive a typo while another name matches', () => {
+  test('does not apply fuzzy matching while another name matches', () => {
     expect(searchNames('marta', createIndex(['Casa Marte', 'Casa Marta']))).toEqual(['Casa Marta']);
   });
 
@@ -184,7 +182,7 @@ describe('results', () => {
 
 describe('findNearestAddress', () => {
   test('names the house at a point', () => {
-    expect(placeIndex.findNearestAddress(CAFE_BRASILERO)).toMatchObject({
+    expect(placeIndex.findNearestAddress(CAFE)).toMatchObject({
       name: 'Ituzaingó 1447',
       address: 'Montevideo',
     });

@@ -8,10 +8,9 @@ import { travelModeSchema } from '../../../domain/eta';
 import { getDistanceM } from '../../../domain/geo';
 import { ROUTE_POLYLINE_PRECISION, type Route } from '../../../domain/route';
 import { ensureSampleRegion } from '../../../region/ensureSampleRegion';
+import { CAFE, POCITOS } from '../../../tests/support/fixtures';
 import { readPlaceData } from '../places/placeData';
 
-const CAFE_BRASILERO = { lat: -34.90567, lon: -56.20469 };
-const POCITOS = { lat: -34.912, lon: -56.15 };
 const ROUTE_1_EAST = { lat: -34.85321, lon: -56.27849 };
 const ROUTE_1_WEST = { lat: -34.82865, lon: -56.33561 };
 
@@ -32,20 +31,20 @@ async function sampleVenuePairs(pairCount: number) {
 }
 
 test.each(travelModeSchema.options)('a %s route runs from origin to destination', async (mode) => {
-  const { routePolyline } = await router.computeRoute(POCITOS, CAFE_BRASILERO, mode);
+  const { routePolyline } = await router.computeRoute(POCITOS, CAFE, mode);
   const points = polyline
     .decode(routePolyline, ROUTE_POLYLINE_PRECISION)
     .map(([lat, lon]) => ({ lat, lon }));
 
   expect(getDistanceM(points[0]!, POCITOS)).toBeLessThan(50);
-  expect(getDistanceM(points.at(-1)!, CAFE_BRASILERO)).toBeLessThan(50);
+  expect(getDistanceM(points.at(-1)!, CAFE)).toBeLessThan(50);
 });
 
 test.each([
   ['walk', 4, 6],
   ['bicycle', 12, 20],
 ] as const)('the %s speed is between %d and %d km/h', async (mode, minKmh, maxKmh) => {
-  const speedKmh = getSpeedKmh(await router.computeRoute(POCITOS, CAFE_BRASILERO, mode));
+  const speedKmh = getSpeedKmh(await router.computeRoute(POCITOS, CAFE, mode));
 
   expect(speedKmh).toBeGreaterThan(minKmh);
   expect(speedKmh).toBeLessThan(maxKmh);

@@ -1,25 +1,27 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
-import {
-  HttpsError,
-  onCall,
-  type CallableFunction,
-  type CallableRequest,
-  type FunctionsErrorCode,
-} from 'firebase-functions/https';
+import { onCall, type CallableFunction, type CallableRequest } from 'firebase-functions/https';
 
 import { getUsers } from './collections';
 import type { ServerContext } from './context';
-import { readDocument } from './database';
+import { readDocument, readDocumentPair } from './database';
 import { logFailure } from './logging';
+import { toHttpsError } from './toHttpsError';
 import {
   callableSchemas,
   type CallableInput,
   type CallableName,
   type CallableOutput,
 } from '../../../domain/callables';
-import { parseInput, RefusalError, type RefusalReason } from '../../../domain/errors';
+import { parseInput, RefusalError } from '../../../domain/errors';
 import type { User } from '../../../domain/user';
+import { requireUser } from '../accounts/users';
 import { getClientAddress } from '../limits/clientAddress';
+import {
+  createRateRefusal,
+  getRateCounter,
+  incrementCounter,
+  type RateCounter,
+} from '../limits/rateCounter';
+import { CALL_LIMITS } from '../limits/rateLimits';
 
 interface Call<Name extends CallableName> {
   context: ServerContext;
@@ -36,43 +38,6 @@ export interface UserCall<Name extends CallableName> extends Call<Name> {
 }
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
-
-/** Every other reason is `invalid-argument`. */
-const ERROR_CODE_BY_REASON: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
-  'signed-out': 'unauthenticated',
-  'account-deleted': 'unauthenticated',
-  'not-joined': 'permission-denied',
-  'not-organizer': 'permission-denied',
-  'invite-other-number': 'permission-denied',
-  'invite-removed': 'permission-denied',
-  'invite-unknown': 'not-found',
-  'participant-unknown': 'not-found',
-  'route-unavailable': 'not-found',
-  'meeting-id-taken': 'already-exists',
-  'already-joined': 'failed-precondition',
-  'invite-answered': 'failed-precondition',
-  'meeting-closed': 'failed-precondition',
-  'meeting-not-active': 'failed-precondition',
-  'meeting-already-active': 'failed-precondition',
-  'meeting-full': 'failed-precondition',
-  'not-sharing': 'failed-precondition',
-  'code-attempts-exceeded': 'resource-exhausted',
-  'rate-limited': 'resource-exhausted',
-  'sms-failed': 'unavailable',
-};
-
-function toHttpsError(name: CallableName, error: unknown): HttpsError {
-  if (error instanceof RefusalError) {
-    const { reason, message, retryAfterMs } = error;
-    const code = ERROR_CODE_BY_REASON[reason] ?? 'invalid-argument';
-    return new HttpsError(code, message, { reason, retryAfterMs });
-  }
-  if (Object(error).code === GrpcStatus.ABORTED) {
-    return new HttpsError('aborted', `${name} conflicted with a concurrent call; retry it`);
-  }
-  logFailure(name, error);
-  return new HttpsError('internal', `${name} failed`, { reason: 'server-error' });
-}
 
 function defineCallable(
   name: CallableName,
@@ -96,12 +61,12 @@ function createCall<Name extends CallableName>(
   return { context, input, now: context.getNow() };
 }
 
-async function requireUser(request: CallableRequest<unknown>): Promise<User> {
-  if (!request.auth?.uid) throw new RefusalError('signed-out', 'the request has no ID token');
-  // An ID token outlives its account by up to an hour.
-  const user = await readDocument(getUsers().doc(request.auth.uid));
-  if (!user) throw new RefusalError('account-deleted', 'the account of the ID token was deleted');
-  return user;
+async function authorizeUser(userId: string, counter: RateCounter | undefined): Promise<User> {
+  const reference = getUsers().doc(userId);
+  if (!counter) return requireUser(await readDocument(reference));
+  const [user, usage] = await readDocumentPair([reference, counter.reference]);
+  if (usage && usage.count >= counter.maxCount) throw createRateRefusal(counter);
+  return requireUser(user);
 }
 
 export function definePublicCallable<Name extends CallableName>(
@@ -117,13 +82,22 @@ export function definePublicCallable<Name extends CallableName>(
   );
 }
 
+/** Requires an account, and applies the callable's entry in `CALL_LIMITS`. */
 export function defineUserCallable<Name extends CallableName>(
   getContext: () => ServerContext,
   name: Name,
   handleCall: (call: UserCall<Name>) => Promise<CallableOutput<Name>>,
 ): Callable {
-  return defineCallable(name, async (request) => {
-    const user = await requireUser(request);
-    return handleCall({ ...createCall(getContext(), name, request.data), user });
+  return defineCallable(name, async ({ auth, data }) => {
+    if (!auth?.uid) throw new RefusalError('signed-out', 'the request has no ID token');
+    const context = getContext();
+    const limit = CALL_LIMITS[name];
+    const counter = limit && getRateCounter(context, limit, auth.uid);
+    const user = await authorizeUser(auth.uid, counter);
+    const call = { ...createCall(context, name, data), user };
+    // Counting beside the call adds no latency. A burst of calls can overshoot the limit once.
+    const increment =
+      counter && incrementCounter(counter).catch((error) => logFailure(name, error));
+    return handleCall(call).finally(() => increment);
   });
 }

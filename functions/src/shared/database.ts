@@ -48,6 +48,16 @@ export async function readDocument<Model>(
   return snapshot.data();
 }
 
+/** Reads two documents in one request. */
+export async function readDocumentPair<First, Second>(
+  references: [DocumentReference<First>, DocumentReference<Second>],
+  transaction?: Transaction,
+): Promise<[First | undefined, Second | undefined]> {
+  const reader = transaction ?? getFirestore();
+  const snapshots = await reader.getAll(...(references as DocumentReference[]));
+  return snapshots.map((snapshot) => snapshot.data()) as [First | undefined, Second | undefined];
+}
+
 export async function readDocuments<Model>(
   query: Query<Model>,
   transaction?: Transaction,

@@ -2,7 +2,7 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { logFailure } from './logging';
 
-export const PAGE_SIZE = 50;
+export const PAGE_SIZE = 250;
 
 /**
  * Calls `processDocument` for every match of `query`, one page at a time. A failure is logged

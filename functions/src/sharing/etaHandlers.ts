@@ -1,7 +1,7 @@
-import { readJourney, refreshEta, refreshEtaIfSharing } from './refreshEta';
+import { readEtaInputs } from './etaInputs';
+import { refreshEta, refreshEtaIfSharing } from './refreshEta';
 import type { CallableOutput } from '../../../domain/callables';
 import { pickCoordinates } from '../../../domain/geo';
-import { consumeRateLimit, getRateCounter, RATE_LIMITS } from '../limits/rateLimits';
 import { assertOpen } from '../meetings/access';
 import { readMeeting } from '../meetings/meetingRecord';
 import {
@@ -16,23 +16,15 @@ export async function computeEta(
   call: UserCall<'computeEta'>,
 ): Promise<CallableOutput<'computeEta'>> {
   const { context, user, input, now } = call;
-  // The most frequent call counts its use while it routes. A burst can overshoot the limit once.
-  const counter = getRateCounter(context, RATE_LIMITS.routing, user.id);
-  const [journey] = await Promise.all([
-    readJourney(input.meetingId, user.id, now),
-    counter.assertWithinLimit(1),
-  ]);
-  await Promise.all([journey && refreshEta(context, journey), counter.countUse()]);
-
-  const { place, expiresAt } = journey?.meeting ?? (await readMeeting(input.meetingId));
-  return { destination: pickCoordinates(place), expiresAt };
+  const { meeting, participant, fix } = await readEtaInputs(input.meetingId, user.id, now);
+  if (fix) await refreshEta(context, { meeting, participant, fix });
+  return { destination: pickCoordinates(meeting.place), expiresAt: meeting.expiresAt };
 }
 
 export async function setTravelMode(call: UserCall<'setTravelMode'>): Promise<void> {
   const { context, user, now } = call;
   const { meetingId, mode } = call.input;
   const { id: participantId } = await readJoinedParticipant(meetingId, user.id);
-  await consumeRateLimit(context, RATE_LIMITS.routing, user.id);
 
   await changeParticipant(meetingId, participantId, (transaction, participant, meeting) => {
     assertOpen(meeting, now);
@@ -51,7 +43,6 @@ export async function estimateTravelTime(
   const [meeting, { travelMode }] = await Promise.all([
     readMeeting(input.meetingId),
     readJoinedParticipant(input.meetingId, user.id),
-    consumeRateLimit(context, RATE_LIMITS.routing, user.id),
   ]);
   assertOpen(meeting, now);
 

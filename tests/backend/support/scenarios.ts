@@ -53,12 +53,16 @@ export async function addGuest(organizer: User, meetingId: string, displayName: 
   return guest;
 }
 
+export async function organizeMeeting(organizer: User, input = createMeetingInput()) {
+  await callFunction(organizer, 'createMeeting', input);
+  return input.meetingId;
+}
+
 /** A meeting with only its organizer, Olga. It is active unless `fields` moves its start. */
 export async function setUpEmptyMeeting(fields: object = {}) {
   const organizer = await createAccount('Olga');
   const input = createMeetingInput(fields);
-  await callFunction(organizer, 'createMeeting', input);
-  return { organizer, input, meetingId: input.meetingId };
+  return { organizer, input, meetingId: await organizeMeeting(organizer, input) };
 }
 
 /** Adds Gabe, who has joined, and Ivy, who is invited. */

@@ -1,13 +1,11 @@
-import { createMeetingInput } from './scenarios';
+import { createMeetingInput, readInvite } from './scenarios';
 import { server } from './server';
 import type { CallableName } from '../../../domain/callables';
+import type { User } from '../../../domain/user';
 import { getPointAt } from '../../support/fixtures';
 
 /** One valid input for each callable. */
-export function createValidInputs(
-  meetingId: string,
-  participantId: string,
-): Record<CallableName, object> {
+export function createValidInputs(meetingId: string, participantId: string) {
   const point = getPointAt(2_000);
   return {
     requestCode: { phone: '+12025550143' },
@@ -34,5 +32,16 @@ export function createValidInputs(
     setPushToken: { pushToken: 'fcm:token' },
     deleteAccount: {},
     reportError: { message: 'crash', stack: 'at main', platform: 'ios', appVersion: '1.0.0' },
-  };
+  } satisfies Record<CallableName, object>;
+}
+
+/** The valid inputs that refer to the meeting and its invitee. */
+export async function readValidInputs({
+  meetingId,
+  invitee,
+}: {
+  meetingId: string;
+  invitee: User;
+}) {
+  return createValidInputs(meetingId, (await readInvite(meetingId, invitee.phone)).participantId);
 }
