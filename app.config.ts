@@ -77,7 +77,8 @@ const config: ExpoConfig = {
           'Nearly shows your position and arrival time to people in a meeting you joined, and finds places near you.',
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
         locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect rejects that without a string.
+        motionUsagePermission: 'Nearly does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: './assets/notification-icon.png',

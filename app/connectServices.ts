@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { isPositionQuery } from './backend/LiveData';
 import type { Services } from './createServices';
 import { refreshRemindersAfterPush } from './notifications/reminders';
+import type { Share } from './sharing/share';
 
 /** Catches up after a start, a reconnection or a return to the foreground. */
 async function applyDeviceStatus(services: Services): Promise<void> {
@@ -13,7 +14,9 @@ async function applyDeviceStatus(services: Services): Promise<void> {
   void tracker.refreshAccess();
   if (!isOnline || !session.state.userId) return;
   await publisher.sendPending();
-  await (session.state.isSignOutPending ? session.finishSignOut() : clock.measureOffset());
+  if (session.state.isSignOutPending) await session.finishSignOut();
+  // Android may start a new process for each location callback; those use the stored offset.
+  else if (isForeground) await clock.measureOffset();
 }
 
 /** The task's first callback can take a whole update interval; whichever is first is sent. */
@@ -24,9 +27,18 @@ async function publishFirstPosition({ device, publisher, shareStore }: Services)
     await publisher.publishPositions([position]);
 }
 
+/** In the background, a share that stops being active is the only sign that its meeting is over. */
+function eraseEndedPositions({ liveData, shareStore }: Services, previousShares: Share[]): void {
+  for (const { meetingId, status } of previousShares) {
+    if (status === 'active' && shareStore.findShare(meetingId)?.status !== 'active') {
+      void liveData.eraseResults((name, id) => isPositionQuery(name) && id === meetingId);
+    }
+  }
+}
+
 /** Wires the parts that must work with no UI mounted. */
 export async function connectServices(services: Services): Promise<void> {
-  const { device, backend, status, clock, liveData, shareStore, publisher, tracker } = services;
+  const { device, backend, status, clock, shareStore, publisher, tracker } = services;
 
   device.location.setTrackingHandler(async (positions) => {
     tracker.observePositions(positions);
@@ -39,20 +51,16 @@ export async function connectServices(services: Services): Promise<void> {
 
   shareStore.store.subscribe((_state, previousState) => {
     void tracker.reconcileTracking();
-    // In the background, a dropped share is the only sign that a meeting is over.
-    const droppedIds = previousState.shares
-      .map(({ meetingId }) => meetingId)
-      .filter((meetingId) => !shareStore.findShare(meetingId));
-    if (droppedIds.length > 0 && !status.getState().isForeground) {
-      void liveData.eraseResults((name, id) => isPositionQuery(name) && droppedIds.includes(id));
-    }
+    if (!status.getState().isForeground) eraseEndedPositions(services, previousState.shares);
   });
   tracker.store.subscribe(({ isTracking }, previousState) => {
     if (isTracking && !previousState.isTracking) void publishFirstPosition(services);
   });
   backend.subscribeToUserId(async (userId) => {
+    const isNewSignIn = userId !== services.session.state.userId;
     await services.session.applyUserId(userId);
-    if (userId) await Promise.all([clock.measureOffset(), services.errorReporter.sendPending()]);
+    if (!userId) return;
+    await Promise.all([isNewSignIn && clock.measureOffset(), services.errorReporter.sendPending()]);
   });
   status.subscribe((current, previous) => {
     if (!isEqual(current, previous)) void applyDeviceStatus(services);

@@ -26,14 +26,9 @@ test('loading the entry defines the location task before any UI is mounted', () 
   );
 });
 
-test('the entry names missing and non-TLS settings', () => {
-  expect(() =>
-    loadEntry({
-      ...APP_ENVIRONMENT,
-      FIREBASE_API_KEY: undefined,
-      LINK_ORIGIN: 'http://nearly.example',
-    }),
-  ).toThrow(
-    'Invalid configuration: FIREBASE_API_KEY is missing; LINK_ORIGIN: must be an https URL',
-  );
+test.each([
+  [{ FIREBASE_API_KEY: undefined }, 'FIREBASE_API_KEY is missing'],
+  [{ LINK_ORIGIN: 'http://nearly.example' }, 'LINK_ORIGIN: must be an https URL'],
+])('the entry refuses %j with "%s"', (changes, expectedMessage) => {
+  expect(() => loadEntry({ ...APP_ENVIRONMENT, ...changes })).toThrow(expectedMessage);
 });

@@ -34,6 +34,21 @@ describe('getArrivalEstimate', () => {
     ).toBe(false);
   });
 
+  test.each([
+    [3 * MINUTE_MS - 1, true],
+    [3 * MINUTE_MS, false],
+  ])('with fresh fixes and an ETA that is %d ms old, it is current: %s', (ageMs, expected) => {
+    const now = START_AT + ageMs;
+
+    const estimate = getArrivalEstimate(
+      { ...eta, etaSeconds: 900 },
+      { ...fix, recordedAt: now },
+      now,
+    );
+
+    expect(estimate?.isCurrent).toBe(expected);
+  });
+
   test('is absent when no route was ever found', () => {
     expect(getArrivalEstimate({ ...eta, etaSeconds: undefined }, fix, START_AT)).toBeUndefined();
   });

@@ -3,10 +3,12 @@ import { isFixStale, type LocationFix } from './fix';
 import { MINUTE_MS, SECOND_MS } from './time';
 
 const LEAVE_MARGIN_MS = 5 * MINUTE_MS;
+/** An ETA is recomputed every minute, so at this age the requests are failing. */
+const STALE_ETA_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export interface ArrivalEstimate {
   arrivalAt: number;
-  /** False when routing failed, the fix is stale, or the clock has passed `arrivalAt`. */
+  /** False when routing failed, the fix or the ETA is stale, or the clock has passed `arrivalAt`. */
   isCurrent: boolean;
 }
 
@@ -23,7 +25,8 @@ export function getArrivalEstimate(
   if (eta?.etaSeconds === undefined || !fix) return undefined;
   const arrivalAt = eta.computedAt + eta.etaSeconds * SECOND_MS;
   const hasPassed = toEpochMinute(now) > toEpochMinute(arrivalAt);
-  return { arrivalAt, isCurrent: eta.isAvailable && !isFixStale(fix, now) && !hasPassed };
+  const isStale = isFixStale(fix, now) || now - eta.computedAt >= STALE_ETA_TIMEOUT_MS;
+  return { arrivalAt, isCurrent: eta.isAvailable && !isStale && !hasPassed };
 }
 
 /** Zero means on time. */

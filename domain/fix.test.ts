@@ -62,10 +62,10 @@ describe('shouldComputeEta', () => {
     [120, true],
     [90, false],
   ])('moving to 80 m from %d m: %s', (previousDistanceM, expected) => {
-    const before = createPosition({ recordedAt: 0, offsetNorthM: previousDistanceM });
+    const previousPosition = createPosition({ recordedAt: 0, offsetNorthM: previousDistanceM });
 
     expect(
-      shouldComputeEta(before, createPosition({ recordedAt: 1, offsetNorthM: 80 }), CAFE),
+      shouldComputeEta(previousPosition, createPosition({ recordedAt: 1, offsetNorthM: 80 }), CAFE),
     ).toBe(expected);
   });
 });

@@ -1,6 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { getCountry } from './countries';
 import { createPhoneMask, getTypedCountry } from './phoneMask';
@@ -43,6 +44,8 @@ export function PhoneEntryScreen(props: PhoneEntryScreenProps): ReactNode {
     const result = normalizePhoneNumber(text, chosenCountry);
     if (!result.isValid) return setInvalidText(getReasonText(result.reason));
     const { phone } = result;
+    // On Android, the next screen cannot avoid a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     codeRequest.mutate({ phone }, { onSuccess: () => navigation.navigate('CodeEntry', { phone }) });
   }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import isEqual from 'fast-deep-equal';
 
 import { MINUTE_MS } from '../../domain/time';
 import { throwRefusal } from '../../tests/support/FakeBackend';
@@ -44,7 +45,8 @@ test('number, code and name lead to Home', async () => {
 test('an invite link that launched the app opens after sign-in', async () => {
   const phone = createSignedOutPhone();
   phone.launchUrl = 'https://nearly.example/invite/abc123';
-  phone.backend.handlers.getInvite = () => createInvitation();
+  phone.backend.handlers.getInvite = (input) =>
+    isEqual(input, { inviteToken: 'abc123' }) ? createInvitation() : throwRefusal('invite-unknown');
   await launchApp(phone);
 
   await signInWithName('Sam');

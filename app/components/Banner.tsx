@@ -6,6 +6,7 @@ import { IconButton, type Action } from './Button';
 import { Icon, TONES, type IconName, type Tone } from './Icon';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { useTheme } from '../theme/ThemeContext';
 
 interface BannerProps {
@@ -25,11 +26,12 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useTheme().colors[background];
+  useAnnouncement(tone === 'warning' || tone === 'error' ? message : undefined);
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor }, onDismiss && styles.dismissible]}>
       <Icon name={icon} size={20} color={foreground} />
       <Row gap={10} isWrapping style={styles.content}>
-        <AppText variant="secondary" color={foreground} aria-live="polite" style={styles.message}>
+        <AppText variant="secondary" color={foreground} style={styles.message}>
           {message}
         </AppText>
         {action && (

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 
 export function ErrorText({ text }: { text: string | undefined }): ReactNode {
+  useAnnouncement(text);
   if (!text) return null;
   return (
     <Row gap={6}>

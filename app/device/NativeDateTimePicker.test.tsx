@@ -16,9 +16,12 @@ async function pickDateOnIos() {
 }
 
 async function pickDateOnAndroid() {
-  jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation(({ onValueChange }) => onValueChange?.({} as never, PICKED_DATE));
+  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ mode, value, onValueChange }) => {
+    const date = new Date(value);
+    if (mode === 'date') date.setUTCDate(PICKED_DATE.getUTCDate());
+    else date.setUTCHours(PICKED_DATE.getUTCHours(), PICKED_DATE.getUTCMinutes());
+    onValueChange?.({} as never, date);
+  });
   await pressControls(/^Starts/);
 }
 

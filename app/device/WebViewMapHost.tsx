@@ -74,6 +74,7 @@ export function WebViewMapHost({ ref, onMessage, onError }: MapHostProps): React
       onError={onError}
       onContentProcessDidTerminate={remountWebView}
       onRenderProcessGone={remountWebView}
+      autoManageStatusBarEnabled={false}
       scrollEnabled={false}
       bounces={false}
       overScrollMode="never"

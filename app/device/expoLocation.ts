@@ -14,6 +14,8 @@ const UPDATE_OPTIONS: Location.LocationOptions = {
   timeInterval: UPDATE_INTERVAL_MS,
   // A distance filter would suppress the updates of someone who stands still.
   distanceInterval: 0,
+  // Android's dialog backgrounds the app, and each return would request a position again.
+  mayShowUserSettingsDialog: false,
 };
 
 const TRACKING_OPTIONS: Location.LocationTaskOptions = {

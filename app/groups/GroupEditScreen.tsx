@@ -38,6 +38,7 @@ export function GroupEditScreen({ navigation, route }: ScreenProps<'GroupEdit'>)
   });
   const allowClosing = useDiscardGuard(
     form.isDirty || selection.query !== '' || !isEqual(selection.members, initialMembers),
+    saving.isPending,
   );
 
   function closeScreen(): void {
@@ -48,6 +49,8 @@ export function GroupEditScreen({ navigation, route }: ScreenProps<'GroupEdit'>)
   function saveGroup(): void {
     const members = selection.addTypedNumber();
     if (!members) return;
+    // A search hides the name field, and with it any error there.
+    selection.setQuery('');
     form.setField('members', members);
     form.submitForm((input) => saving.mutate(input, { onSuccess: closeScreen }));
   }

@@ -41,6 +41,16 @@ test('a group needs a name and a member', async () => {
   ['Enter a name.', 'Add at least one person.'].forEach(expectText);
 });
 
+test('a missing name is reported during a contact search too', async () => {
+  await openGroups();
+  await pressControls('New group');
+  await typeText('Name or phone number', 'xyz');
+
+  await pressControls('Save group');
+
+  expectText('Enter a name.');
+});
+
 test('a member can be removed', async () => {
   const { backend } = await openGroups([createGroup()]);
 

@@ -1,33 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSampleContacts } from '../../dev/browser/sampleContacts';
-import {
-  createGroup,
-  createInvite,
-  createInvitee,
-  createMeeting,
-  createParticipant,
-  MEETING_ID,
-} from '../../tests/support/fixtures';
-import {
-  createPhone,
-  expectNoText,
-  expectText,
-  launchApp,
-  openMap,
-  pressControls,
-  typeText,
-} from '../../tests/support/screens';
+import { createGroup, createInvite, createInvitee, MEETING_ID } from '../../tests/support/fixtures';
+import { createMeetingPhone, openLiveMap } from '../../tests/support/liveMeeting';
+import { expectNoText, expectText, pressControls, typeText } from '../../tests/support/screens';
 
 const FAILING_PHONE = '+12025550199';
 const NUMBER_FIELD = /phone number$/i;
 
 function createOrganizerPhone() {
-  const phone = createPhone({
-    meetings: [createMeeting()],
-    participants: [createParticipant()],
-    groups: [createGroup()],
-  });
+  const phone = createMeetingPhone();
+  phone.backend.setDocuments({ groups: [createGroup()] });
   phone.contacts = createSampleContacts(0);
   phone.backend.handlers.createInvites = ({ invitees }) => ({
     results: invitees.map((invitee) => ({
@@ -40,7 +23,7 @@ function createOrganizerPhone() {
 }
 
 async function openInvite(phone = createOrganizerPhone()) {
-  await openMap(await launchApp(phone));
+  await openLiveMap(phone);
   await pressControls('Invite people');
   return phone;
 }
@@ -120,7 +103,7 @@ test('only the chosen number of the chosen contact leaves the phone', async () =
   ]);
 });
 
-test('of 5,000 contacts, only a screenful is rendered', async () => {
+test('of 5,000 contacts, fewer than 50 rows are rendered', async () => {
   const phone = createOrganizerPhone();
   phone.contacts = createSampleContacts(5_000);
 

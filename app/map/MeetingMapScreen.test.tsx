@@ -8,6 +8,7 @@ import {
   createInvite,
   createInvitee,
   createParticipant,
+  createPosition,
   createScheduledMeeting,
   MEETING_ID,
   OUTSIDE_REGION,
@@ -18,6 +19,7 @@ import {
   createLivePhone,
   getArrivalFields,
   openLiveMap,
+  shareFromMap,
 } from '../../tests/support/liveMeeting';
 import {
   advanceTime,
@@ -147,20 +149,22 @@ test('an arrival gives one haptic', async () => {
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
 
-test('the user is told when to leave while there is time to spare', async () => {
+test('the user is told when to leave before the leave-by time', async () => {
   await openLiveMap();
 
   expectText('Leave by 7:15 PM to be on time');
 });
 
-test('someone who arrived and moved away is offered "Stop sharing"', async () => {
-  const { backend } = await openMapWithDocuments({
-    participants: [createParticipant(getArrivalFields())],
-  });
+test('someone who arrived and moved away can "Stop sharing"', async () => {
+  const phone = await shareFromMap();
+  const { backend } = phone;
+  await runAndSettle(() => phone.deliverPositions([createPosition({ offsetNorthM: 3_000 })]));
+  const participants = [createParticipant(getArrivalFields())];
+  await runAndSettle(() => backend.setDocuments({ participants, fixes: backend.storedFixes }));
 
   await pressControls('Stop sharing');
 
-  expect(backend.getInputs('setSharing')).toMatchObject([{ shareId: null }]);
+  expect(phone.isTracking).toBe(false);
 });
 
 test('the travel mode can be changed', async () => {
@@ -195,6 +199,15 @@ test.each([
   await pressControls('Meeting options', label, label);
 
   expect(backend.getInputs(callableName)).toEqual([{ meetingId: MEETING_ID }]);
+});
+
+test('a confirmed action cannot be cancelled while its request is pending', async () => {
+  const { backend } = await openLiveMap();
+  backend.network = 'stalled';
+
+  await pressControls('Meeting options', 'End meeting', 'End meeting');
+
+  expect(screen.getByLabelText('Cancel')).toBeDisabled();
 });
 
 test('the organizer can remove a guest', async () => {

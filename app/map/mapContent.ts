@@ -1,5 +1,6 @@
 import type { ParticipantRow } from './participantRows';
 import { isInsideBounds } from '../../domain/bounds';
+import type { LocationFix } from '../../domain/fix';
 import { pickCoordinates, type Coordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import { getPlaceIconName } from '../../domain/placeCategory';
@@ -10,7 +11,7 @@ import { formatWaitTime } from '../locale/phrases';
 
 export interface LocalPositions {
   /** Where each person was when their fix was purged; held in memory only. */
-  lastPositionByUserId: Map<string | undefined, Coordinates>;
+  purgedFixes: LocationFix[];
   /** The user's position while it is not shared. */
   ownPosition?: Coordinates;
 }
@@ -27,7 +28,7 @@ export function createPin(place: Place): NonNullable<MapContent['pin']> {
 
 function getPlacement(
   { participant, fix, estimate, isSelf, isStale, hasArrived }: ParticipantRow,
-  { lastPositionByUserId, ownPosition }: LocalPositions,
+  { purgedFixes, ownPosition }: LocalPositions,
   now: number,
 ): MarkerPlacement | undefined {
   if (fix) {
@@ -40,7 +41,8 @@ function getPlacement(
   if (isSelf && ownPosition) {
     return { ...pickCoordinates(ownPosition), state: 'private', detail: 'not shared' };
   }
-  const lastPosition = participant.isPaused && lastPositionByUserId.get(participant.userId);
+  const lastPosition =
+    participant.isPaused && purgedFixes.find(({ userId }) => userId === participant.userId);
   if (!lastPosition || participant.state !== 'joined') return undefined;
   return { ...pickCoordinates(lastPosition), state: 'paused', detail: 'paused' };
 }

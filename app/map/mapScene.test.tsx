@@ -46,6 +46,19 @@ test('an open map keeps a paused marker, outside auto-fit', async () => {
   expect(phone.mapScene?.cameraTargets).toHaveLength(2);
 });
 
+test('a pause in the background does not bring back the marker of an earlier pause', async () => {
+  const phone = await openLiveMap();
+  const { participants, fixes } = phone.backend.documents;
+  await pauseAna(phone);
+  await runAndSettle(() => phone.backend.setDocuments({ participants, fixes }));
+  await runAndSettle(() => phone.setStatus({ isForeground: false }));
+  await pauseAna(phone);
+
+  await runAndSettle(() => phone.setStatus({ isForeground: true }));
+
+  expect(findMarker(phone, 'Ana')).toBeUndefined();
+});
+
 test('a map opened after a pause has no marker for that person', async () => {
   const phone = await openLiveMap();
   await pressControls('Back');

@@ -46,7 +46,7 @@ test('a card has the place, the start time and the count without those who decli
   ).toBeOnTheScreen();
 });
 
-test('a meeting moves to Past at expiresAt without word from the server', async () => {
+test('a meeting moves to Past at expiresAt without a snapshot', async () => {
   await launchApp(createPhone({ meetings: [createMeeting({ expiresAt: Date.now() + 4_000 })] }));
 
   await advanceTime(6_000);

@@ -23,7 +23,7 @@ export function MeetingFormScreen({ navigation, route }: ScreenProps<'MeetingFor
   const now = useStatusTime();
   const saving = useSaveMeeting(meeting);
   const form = useValidatedForm(meetingFormSchema, getInitialValues(meeting ?? template));
-  const allowClosing = useDiscardGuard(form.isDirty);
+  const allowClosing = useDiscardGuard(form.isDirty, saving.isPending);
   const { values, errors, setField } = form;
 
   const schedule = resolveSchedule(values, now);

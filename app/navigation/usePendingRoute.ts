@@ -4,6 +4,9 @@ import { useCallback, useEffect, useState } from 'react';
 import { parseInviteToken } from '../../domain/inviteLink';
 import { useServices } from '../ServicesContext';
 
+// Without `pop`, a screen that is already in the stack would move above the ones opened from it.
+const NAVIGATE_OPTIONS = { pop: true };
+
 export interface PendingRoute {
   action?: NavigationAction;
   clearAction: () => void;
@@ -18,14 +21,15 @@ export function usePendingRoute(): PendingRoute {
     () =>
       links.subscribeToUrls((url) => {
         const inviteToken = parseInviteToken(url);
-        if (inviteToken) setAction(CommonActions.navigate('InviteLanding', { inviteToken }));
+        if (inviteToken)
+          setAction(CommonActions.navigate('InviteLanding', { inviteToken }, NAVIGATE_OPTIONS));
       }),
     [links],
   );
   useEffect(
     () =>
       notifications.subscribeToTaps((meetingId) =>
-        setAction(CommonActions.navigate('MeetingMap', { meetingId })),
+        setAction(CommonActions.navigate('MeetingMap', { meetingId }, NAVIGATE_OPTIONS)),
       ),
     [notifications],
   );

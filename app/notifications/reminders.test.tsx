@@ -70,6 +70,14 @@ describe.each([
   });
 });
 
+test('changing the travel mode cancels the reminder to leave', async () => {
+  const phone = await planDeparture();
+
+  await pressControls('Travel mode: Driving', 'Walking');
+
+  expect(listReminders(phone)).toEqual(['active 21:01']);
+});
+
 test('signing out cancels the reminders', async () => {
   const phone = await planDeparture();
 

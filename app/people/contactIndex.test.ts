@@ -28,14 +28,19 @@ test('of three numbers, the mobile one comes first', () => {
   ]);
 });
 
-test('duplicate and invalid numbers are omitted', () => {
-  const contact = createContact('Alex', {
-    work: '(202) 555-0161',
-    other: '+12025550161',
-    voicemail: '*611',
-  });
+test.each([
+  ['a duplicate', '+12025550161'],
+  ['an invalid', '*611'],
+])('%s number is omitted', (_description, number) => {
+  const contact = createContact('Alex', { work: '(202) 555-0161', other: number });
 
   expect(getContactNumbers(contact, 'US')).toHaveLength(1);
+});
+
+test('a letter without a decomposition is found by its base letter', () => {
+  const contacts = indexContacts([createContact('Søren', { home: '2025550161' })]);
+
+  expect(searchContacts(contacts, 'soren')).toHaveLength(1);
 });
 
 test.each(['ines', 'GARCÍA ines', '555-0162'])('the query "%s" finds only Inés García', (query) => {

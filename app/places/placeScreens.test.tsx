@@ -79,10 +79,18 @@ test('a failed search can be retried', async () => {
   expectText('Café Brasilero');
 });
 
-test('a place found by category is offered as recent the next time', async () => {
+test('a category chip runs its search', async () => {
   await openSearch();
+
   await pressControls('Café');
   await advanceTime(200);
+
+  expectText('Café Brasilero');
+});
+
+test('a chosen place is offered as recent the next time', async () => {
+  await openSearch();
+  await enterSearchQuery('cafe');
 
   await pressControls(/^Café Brasilero/, /^Café Brasilero/);
 
@@ -98,15 +106,24 @@ test('a pin takes the name of the nearest address', async () => {
   ['New meeting', PARK.name].forEach(expectText);
 });
 
-test('a pin outside the region can be dropped, and the coverage is named', async () => {
+async function dropPinOutsideRegion() {
   const phone = await openSearch();
   phone.backend.handlers.reverseGeocode = () => throwRefusal('unreachable');
   await pressControls('Choose on map');
   await runAndSettle(() =>
     phone.sendFromMap({ type: 'cameraChange', camera: { ...OUTSIDE_REGION, zoom: 9 } }),
   );
-
   await pressControls('Meet here');
+}
 
-  ['-34.60000, -58.40000', /cover Montevideo/].forEach(expectText);
+test('a pin without an address shows its coordinates', async () => {
+  await dropPinOutsideRegion();
+
+  expectText('-34.60000, -58.40000');
+});
+
+test('a pin outside the region names the coverage', async () => {
+  await dropPinOutsideRegion();
+
+  expectText(/cover Montevideo/);
 });

@@ -19,7 +19,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { displayName, avatarColor } = useCurrentUser();
   const form = useProfileForm({ displayName, avatarColor });
-  const allowClosing = useDiscardGuard(form.isDirty);
+  const allowClosing = useDiscardGuard(form.isDirty, form.isSaving);
 
   function closeScreen(): void {
     allowClosing();

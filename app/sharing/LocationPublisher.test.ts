@@ -199,16 +199,22 @@ test('a phone in the background learns of a later end from computeEta', async ()
   expect(phone.backend.storedFixes).toHaveLength(2);
 });
 
-test('a callback returns after 10 s when its write stalls', async () => {
-  const phone = await startSharing();
-  phone.backend.network = 'stalled';
-  const onReturn = jest.fn();
+test.each([
+  [9_999, 0],
+  [10_000, 1],
+])(
+  '%d ms into a stalled write, the callback has returned %d times',
+  async (elapsedMs, expectedCount) => {
+    const phone = await startSharing();
+    phone.backend.network = 'stalled';
+    const onReturn = jest.fn();
 
-  void phone.deliverPositions([createPosition()]).then(onReturn);
-  await jest.advanceTimersByTimeAsync(10_000);
+    void phone.deliverPositions([createPosition()]).then(onReturn);
+    await jest.advanceTimersByTimeAsync(elapsedMs);
 
-  expect(onReturn).toHaveBeenCalled();
-});
+    expect(onReturn).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 test('a pause does not wait for a stalled write', async () => {
   const phone = await startSharing();

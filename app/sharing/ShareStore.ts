@@ -1,9 +1,16 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
-import { getMeetingFields, isPositionDue, isShareLive, shareSchema, type Share } from './share';
+import {
+  applyExpiry,
+  getMeetingFields,
+  isPositionDue,
+  isShareLive,
+  shareSchema,
+  type Share,
+} from './share';
 import { positionSchema, type Position } from '../../domain/fix';
-import { isMeetingOpen, type Meeting } from '../../domain/meeting';
+import { type Meeting } from '../../domain/meeting';
 import type { ServerClock } from '../backend/ServerClock';
 import type { Device } from '../device/device';
 import { PersistedStore } from '../storage/PersistedStore';
@@ -76,7 +83,7 @@ export class ShareStore extends PersistedStore<ShareState> {
     return this.saveShares(this.state.shares.filter((stored) => !isSameIntent(stored, share)));
   }
 
-  /** Drops expired shares, and makes `position` the pending one if a meeting needs it. */
+  /** Deactivates expired shares, and makes `position` the pending one if a meeting needs it. */
   refreshShares(position?: Position): Promise<void> {
     // After the device clock is set back, a start in the future would block every position.
     const shares = this.state.shares.map((share) => ({
@@ -102,12 +109,12 @@ export class ShareStore extends PersistedStore<ShareState> {
     };
   }
 
-  /** Never keeps a share past its meeting, or a position that no meeting needs. */
+  /** Never keeps a position that no meeting needs. */
   private async saveShares(
     candidates: Share[],
     position = this.state.pendingPosition,
   ): Promise<void> {
-    const shares = candidates.filter((share) => isMeetingOpen(share, this.clock.getNow()));
+    const shares = candidates.flatMap((share) => applyExpiry(share, this.clock.getNow()) ?? []);
     const isNeeded = position && shares.some((share) => isPositionDue(share, position));
     const pendingPosition = isNeeded ? position : undefined;
     if (isEqual(shares, this.state.shares) && pendingPosition === this.state.pendingPosition)

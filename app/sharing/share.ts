@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { positionSchema, shouldPublishFix, type Position } from '../../domain/fix';
 import { coordinatesSchema, pickCoordinates } from '../../domain/geo';
-import { isMeetingActive, meetingSchema, type Meeting } from '../../domain/meeting';
+import { isMeetingActive, isMeetingOpen, meetingSchema, type Meeting } from '../../domain/meeting';
 
 /** What the user has asked for in one meeting, and how far this phone has got with it. */
 export const shareSchema = meetingSchema.pick({ status: true, expiresAt: true }).extend({
@@ -31,6 +31,17 @@ export function getMeetingFields(
 
 export function isShareLive(share: Share, now: number): boolean {
   return share.intent === 'share' && isMeetingActive(share, now);
+}
+
+/**
+ * The meeting may have been postponed or extended since this phone saw it. So past `expiresAt`, a
+ * share waits like a scheduled one, without positions, until the server reports the status.
+ */
+export function applyExpiry(share: Share, now: number): Share | undefined {
+  if (isMeetingOpen(share, now)) return share;
+  const isEndConfirmed = share.status === 'ended' || share.status === 'cancelled';
+  if (isEndConfirmed || (share.isSynced && share.intent !== 'share')) return undefined;
+  return { ...share, status: 'scheduled', publishedPosition: undefined, routedPosition: undefined };
 }
 
 /** A position recorded before sharing started or the meeting became active is never due. */

@@ -1,32 +1,24 @@
-import { MINUTE_MS } from '../../domain/time';
+import { screen } from '@testing-library/react-native';
+
+import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import {
   createMeeting,
-  createParticipant,
   createPosition,
   createScheduledMeeting,
   MEETING_ID,
+  NOW,
+  USER_ID,
 } from '../../tests/support/fixtures';
+import { createMeetingPhone, openLiveMap, shareFromMap } from '../../tests/support/liveMeeting';
 import {
   advanceTime,
-  createPhone,
   expectNoText,
   expectText,
   launchApp,
-  openMap,
   pressControls,
   relaunchApp,
   runAndSettle,
 } from '../../tests/support/screens';
-
-function createMeetingPhone(meeting = createMeeting()) {
-  return createPhone({ meetings: [meeting], participants: [createParticipant()] });
-}
-
-async function shareFromMap(phone = createMeetingPhone()) {
-  await openMap(await launchApp(phone));
-  await pressControls('Share location');
-  return phone;
-}
 
 test.each([
   ['undetermined', /needs your permission/, 'Allow', 'prompt location'],
@@ -39,7 +31,7 @@ test.each([
   async (access, cause, recoveryAction, systemCall) => {
     const phone = createMeetingPhone();
     phone.permissions.location = access;
-    await openMap(await launchApp(phone));
+    await openLiveMap(phone);
     expectText(cause);
 
     await pressControls(recoveryAction);
@@ -87,7 +79,7 @@ test('a refused write shows an error', async () => {
 test('refused notifications show a banner that leads to the settings', async () => {
   const phone = createMeetingPhone();
   phone.permissions.notifications = 'blocked';
-  await openMap(await launchApp(phone));
+  await openLiveMap(phone);
   expectText(/Notifications are off/);
 
   await pressControls('Turn on');
@@ -144,12 +136,70 @@ test('S9: a meeting that activates in the background starts sharing on the next 
   await runAndSettle(() =>
     phone.backend.updateMeeting(MEETING_ID, { status: 'active', activatedAt: Date.now() }),
   );
-  expect(phone.isTracking).toBe(false);
-  expectNoText('Sharing');
+  await runAndSettle(() =>
+    phone.services.publisher.applyMeetings(phone.backend.documents.meetings, USER_ID),
+  );
+  expect(phone.services.tracker.store.getState()).toMatchObject({
+    isTracking: false,
+    signal: 'good',
+  });
 
   await runAndSettle(() => phone.setStatus({ isForeground: true }));
 
   expect(phone.isTracking).toBe(true);
+});
+
+test.each([
+  ['postponed', createScheduledMeeting],
+  ['extended', createMeeting],
+])(
+  'sharing continues in a meeting that was %s while the app was closed',
+  async (_change, createOriginal) => {
+    const phone = await shareFromMap(createMeetingPhone(createOriginal()));
+    await screen.unmount();
+    jest.setSystemTime(NOW + 7 * HOUR_MS);
+    phone.backend.updateMeeting(MEETING_ID, { status: 'active', expiresAt: NOW + 9 * HOUR_MS });
+    await launchApp(phone);
+
+    await runAndSettle(() => phone.deliverPositions([createPosition()]));
+
+    expect(phone.backend.storedFixes).toHaveLength(1);
+  },
+);
+
+test('a share is forgotten once the server confirms that its meeting expired', async () => {
+  const phone = await shareFromMap();
+  jest.setSystemTime(NOW + 7 * HOUR_MS);
+
+  await runAndSettle(() => phone.backend.endMeeting(MEETING_ID));
+
+  expect(phone.services.shareStore.state.shares).toEqual([]);
+});
+
+describe('sharing that waits for permission', () => {
+  async function requestWithoutPermission() {
+    const phone = createMeetingPhone();
+    phone.permissions.location = 'blocked';
+    await shareFromMap(phone);
+    await pressControls('Back');
+    return phone;
+  }
+
+  test('is shown on Home with its cause', async () => {
+    await requestWithoutPermission();
+
+    ['Waiting to share with Friday dinner', /Location is blocked/].forEach(expectText);
+  });
+
+  test('can be withdrawn before permission is granted', async () => {
+    const phone = await requestWithoutPermission();
+    await pressControls('Pause');
+
+    phone.permissions.location = 'granted';
+    await advanceTime(5_000);
+
+    expect(phone.isTracking).toBe(false);
+  });
 });
 
 test.each(['Meetings', 'Groups', 'Settings'])(
@@ -175,8 +225,8 @@ test('an offline pause shows as pending', async () => {
 });
 
 test('a second phone publishes only after "Share from this phone"', async () => {
-  const phone = await openMap(
-    await launchApp(createMeetingPhone(createMeeting({ shareIdByUserId: { sam: 'first-phone' } }))),
+  const phone = await openLiveMap(
+    createMeetingPhone(createMeeting({ shareIdByUserId: { sam: 'first-phone' } })),
   );
   expect(phone.isTracking).toBe(false);
 

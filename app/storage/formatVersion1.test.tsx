@@ -80,7 +80,7 @@ const STORED_VALUES = {
   ],
 };
 
-test('data stored in format version 1 opens whole', async () => {
+test('data stored in format version 1 is restored without loss', async () => {
   const entries = Object.entries(STORED_VALUES).map(
     ([key, value]) => [`nearly/v1/${key}`, JSON.stringify(value)] as const,
   );

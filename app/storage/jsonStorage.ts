@@ -11,8 +11,9 @@ export async function readJson<Value>(
   key: string,
   schema: z.ZodType<Value>,
 ): Promise<Value | undefined> {
+  // A read fails while iOS protects the file, which says nothing about its content.
+  const json = await storage.getItem(KEY_PREFIX + key).catch(() => null);
   try {
-    const json = await storage.getItem(KEY_PREFIX + key);
     return json === null ? undefined : schema.parse(JSON.parse(json));
   } catch {
     await writeJson(storage, key, undefined);

@@ -19,7 +19,7 @@ describe('iOS', () => {
     return plist.parse(readFileSync(path.join(directory, 'ios/Nearly', fileName), 'utf8'));
   }
 
-  test('has its own purpose string for location and contacts, and for nothing else', () => {
+  test('has its own purpose string for each protected API that it links, and no other', () => {
     // expo-dev-client adds the local network string and strips it from release builds.
     const { NSLocalNetworkUsageDescription: _developmentOnly, ...entries } = readPlist();
     const ownText = expect.stringMatching(/^Nearly /);
@@ -33,6 +33,7 @@ describe('iOS', () => {
       NSLocationAlwaysAndWhenInUseUsageDescription: ownText,
       NSLocationAlwaysUsageDescription: ownText,
       NSLocationWhenInUseUsageDescription: ownText,
+      NSMotionUsageDescription: ownText,
     });
   });
 

@@ -19,8 +19,8 @@ export function throwRefusal(reason: RefusalReason, retryAfterMs?: number): neve
 /** An in-memory backend that models the server's sharing rules and an unreliable network. */
 export class FakeBackend implements Backend {
   userId: string | undefined = USER_ID;
-  /** A stalled request gets no response, but may still take effect later. */
-  network: 'online' | 'offline' | 'stalled' = 'online';
+  /** `stalled` requests hang and may take effect later; `lossy` ones take effect and then fail. */
+  network: 'online' | 'offline' | 'stalled' | 'lossy' = 'online';
   clockOffsetMs = 0;
   documents: Documents = {
     user: [createUser()],
@@ -34,7 +34,7 @@ export class FakeBackend implements Backend {
   /** The requests that reached the server, in order. */
   requests: { name: string; input: unknown }[] = [];
   stalledRequests: (() => unknown)[] = [];
-  /** Every fix that the app tried to send, whatever became of it. */
+  /** Every fix that the app tried to send, regardless of the result. */
   attemptedFixes: LocationFix[] = [];
   storedFixes: LocationFix[] = [];
   subscriptions = new Set<Subscription>();
@@ -83,6 +83,11 @@ export class FakeBackend implements Backend {
 
   endMeeting(meetingId: string) {
     this.updateMeeting(meetingId, { status: 'ended', expiresAt: this.now, shareIdByUserId: {} });
+  }
+
+  reconnectNetwork() {
+    this.network = 'online';
+    this.setDocuments(this.documents);
   }
 
   getInputs(requestName: string) {
@@ -182,6 +187,7 @@ export class FakeBackend implements Backend {
     if (this.network === 'offline') throwRefusal('unreachable');
     if (this.network === 'stalled') return new Promise(() => this.stalledRequests.push(getResult));
     this.requests.push({ name, input });
-    return getResult();
+    const result = getResult();
+    return this.network === 'lossy' ? throwRefusal('unreachable') : result;
   }
 }

@@ -1,5 +1,5 @@
 import { CAFE, createEta, createFix, createMeeting, createParticipant } from './fixtures';
-import { createPhone, launchApp, openMap } from './screens';
+import { createPhone, launchApp, openMap, pressControls } from './screens';
 import type { Meeting } from '../../domain/meeting';
 import type { Participant } from '../../domain/participant';
 
@@ -9,6 +9,11 @@ export function createAna(fields: Partial<Participant> = {}) {
 
 export function getArrivalFields() {
   return { arrived: true, arrivedAt: Date.now(), arrivedPlaceId: CAFE.providerId };
+}
+
+/** The user is alone in the meeting and does not share. */
+export function createMeetingPhone(meeting = createMeeting()) {
+  return createPhone({ meetings: [meeting], participants: [createParticipant()] });
 }
 
 /** At 7:00 PM, for a start at 7:30: the user is 10 minutes away and Ana is 38. */
@@ -24,4 +29,10 @@ export function createLivePhone(meetingFields: Partial<Meeting> = {}) {
 
 export async function openLiveMap(phone = createLivePhone()) {
   return openMap(await launchApp(phone));
+}
+
+export async function shareFromMap(phone = createMeetingPhone()) {
+  await openLiveMap(phone);
+  await pressControls('Share location');
+  return phone;
 }

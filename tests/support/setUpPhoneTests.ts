@@ -1,5 +1,7 @@
 import { setUpTests } from 'react-native-reanimated';
 
+import { NOW } from './fixtures';
+
 setUpTests();
 Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker: jest.fn() } });
 
@@ -35,5 +37,5 @@ jest.mock('expo-localization', () => ({
 }));
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: Date.parse('2027-03-05T19:00:00Z') });
+  jest.useFakeTimers({ now: NOW });
 });

@@ -9,6 +9,8 @@ import { ErrorText } from '../ErrorText';
 import { IconTile, type IconName } from '../Icon';
 import { DialogFrame } from './frames';
 
+export const CONFIRMATION_MUTATION_KEY = ['confirmation'];
+
 export interface Confirmation {
   icon: IconName;
   title: string;
@@ -23,7 +25,10 @@ export interface Confirmation {
 
 export function ConfirmationDialog(props: Confirmation & { onClose: () => void }): ReactNode {
   const { icon, title, message, confirmLabel, cancelLabel, isDestructive, onClose } = props;
-  const confirmation = useMutation({ mutationFn: async () => props.onConfirm() });
+  const confirmation = useMutation({
+    mutationKey: CONFIRMATION_MUTATION_KEY,
+    mutationFn: async () => props.onConfirm(),
+  });
   return (
     <DialogFrame>
       <View style={styles.summary}>
@@ -42,7 +47,13 @@ export function ConfirmationDialog(props: Confirmation & { onClose: () => void }
         isBusy={confirmation.isPending}
         onPress={() => confirmation.mutate(undefined, { onSuccess: onClose })}
       />
-      <Button label={cancelLabel ?? 'Cancel'} variant="plain" isCompact onPress={onClose} />
+      <Button
+        label={cancelLabel ?? 'Cancel'}
+        variant="plain"
+        isCompact
+        isDisabled={confirmation.isPending}
+        onPress={onClose}
+      />
     </DialogFrame>
   );
 }

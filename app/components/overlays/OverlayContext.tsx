@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import {
   createContext,
   useCallback,
@@ -8,7 +9,11 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmationDialog, type Confirmation } from './ConfirmationDialog';
+import {
+  CONFIRMATION_MUTATION_KEY,
+  ConfirmationDialog,
+  type Confirmation,
+} from './ConfirmationDialog';
 import { ModalFrame } from './frames';
 import { MenuSheet, type Menu } from './MenuSheet';
 import { Toast } from './Toast';
@@ -28,7 +33,7 @@ const OverlayContext = createContext<Overlays | undefined>(undefined);
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   const [content, setContent] = useState<Menu | Confirmation>();
   const [toastText, setToastText] = useState<string>();
-  const closeModal = useCallback(() => setContent(undefined), []);
+  const isConfirming = useIsMutating({ mutationKey: CONFIRMATION_MUTATION_KEY }) > 0;
   const hideToast = useCallback(() => setToastText(undefined), []);
 
   const overlays = useMemo((): Overlays => {
@@ -44,12 +49,21 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
     };
   }, []);
 
+  function closeModal(): void {
+    setContent(undefined);
+  }
+
+  /** A confirmed request cannot be withdrawn, so its dialog stays to show the result. */
+  function dismissModal(): void {
+    if (!isConfirming) closeModal();
+  }
+
   return (
     <OverlayContext value={overlays}>
       {children}
       {toastText && <Toast text={toastText} onExpire={hideToast} />}
       {content && (
-        <ModalFrame label={content.title} onDismiss={closeModal}>
+        <ModalFrame label={content.title} onDismiss={dismissModal}>
           {'items' in content ? (
             <MenuSheet {...content} onClose={closeModal} />
           ) : (

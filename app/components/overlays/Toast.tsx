@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SECOND_MS } from '../../../domain/time';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
 
 const VISIBLE_DURATION_MS = 5 * SECOND_MS;
 /** Clears a tab bar or a footer button. */
@@ -16,8 +17,8 @@ interface ToastProps {
 }
 
 export function Toast({ text, onExpire }: ToastProps): ReactNode {
+  useAnnouncement(text);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(onExpire, VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [text, onExpire]);

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 
+import { hasRefusalReason } from '../../../domain/errors';
 import type { Invitation } from '../../../domain/invite';
 import { useCallable } from '../../backend/useCallable';
 import { AppText } from '../../components/AppText';
@@ -29,17 +30,19 @@ export function InvitationActions({ invitation, onOutdated }: InvitationActionsP
   const isListed = useMeeting(meetingId).meeting !== undefined;
   const declining = useCallable('declineInvite');
   const joining = useMutation({
-    async mutationFn() {
-      await backend.callFunction('joinMeeting', { meetingId });
-      await shareStore.setRequested(meetingId, true);
+    // Requested first, because the server may apply the join and its response be lost.
+    onMutate: () => shareStore.setRequested(meetingId, true),
+    mutationFn: () => backend.callFunction('joinMeeting', { meetingId }),
+    onError(error) {
+      if (!hasRefusalReason(error, 'unreachable')) void shareStore.setRequested(meetingId, false);
+      onOutdated();
     },
-    onError: onOutdated,
   });
 
-  // The map needs the meeting, which the listener may deliver after the call has returned.
+  // The map needs the meeting, which the listener delivers before or after the response.
   useEffect(() => {
-    if (joining.isSuccess && isListed) navigation.popTo('MeetingMap', { meetingId });
-  }, [joining.isSuccess, isListed, meetingId, navigation]);
+    if (!joining.isIdle && isListed) navigation.popTo('MeetingMap', { meetingId });
+  }, [joining.isIdle, isListed, meetingId, navigation]);
 
   return (
     <>

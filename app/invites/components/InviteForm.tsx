@@ -40,7 +40,7 @@ export function InviteForm(props: InviteFormProps): ReactNode {
     invitedPhones: invites.filter(({ isRemoved }) => !isRemoved).map(({ phone }) => phone),
   });
   const hasRecipients = selection.members.length > 0 || isNumberLike(selection.query);
-  useDiscardGuard(hasRecipients);
+  useDiscardGuard(hasRecipients, sending.isPending);
 
   function sendInvites(): void {
     const invitees = selection.addTypedNumber();

@@ -15,11 +15,11 @@ import { useBackgroundPrompt } from '../../sharing/hooks/useBackgroundPrompt';
 import { usePermissionPrompts } from '../../sharing/hooks/usePermissionPrompts';
 import { useArrivalHaptic } from '../hooks/useArrivalHaptic';
 import { createPersonItems, isManageable, useGuestMenu } from '../hooks/useGuestMenu';
-import { useLastPositions } from '../hooks/useLastPositions';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useMeetingActions } from '../hooks/useMeetingActions';
 import { useOwnPosition } from '../hooks/useOwnPosition';
 import { useParticipantRows } from '../hooks/useParticipantRows';
+import { usePurgedFixes } from '../hooks/usePurgedFixes';
 import { createMarkers, createPin, getFitTargets } from '../mapContent';
 import type { ParticipantRow } from '../participantRows';
 import { MapHeader } from './MapHeader';
@@ -45,10 +45,10 @@ export function MeetingMap({ meeting }: { meeting: Meeting }): ReactNode {
 
   const rowsResult = useParticipantRows(meeting, isVisible, now);
   const { rows, invites } = rowsResult;
-  const lastPositionByUserId = useLastPositions(meeting.id);
+  const purgedFixes = usePurgedFixes(meeting.id);
   const hasOwnFix = rows.some(({ isSelf, fix }) => isSelf && fix);
   const ownPosition = useOwnPosition(isOpen && isVisible && !hasOwnFix);
-  const markers = createMarkers(rows, { lastPositionByUserId, ownPosition }, now);
+  const markers = createMarkers(rows, { purgedFixes, ownPosition }, now);
 
   const actions = useMeetingActions(meeting, invites, now);
   const { focusedMarker, isHeld, revision, holdCamera, focusMarker } = useMapCamera(markers);

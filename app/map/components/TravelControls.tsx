@@ -4,7 +4,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { travelModeSchema } from '../../../domain/eta';
 import type { Meeting } from '../../../domain/meeting';
-import { useCallable } from '../../backend/useCallable';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
@@ -14,6 +13,7 @@ import { useServices } from '../../ServicesContext';
 import { useOwnSharing } from '../../sharing/hooks/useOwnSharing';
 import { CONTROL_RADIUS } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeContext';
+import { useTravelModeChange } from '../hooks/useTravelModeChange';
 import type { ParticipantRow } from '../participantRows';
 import { TRAVEL_MODES } from '../travelModes';
 
@@ -26,9 +26,9 @@ export function TravelControls({ meeting, ownRow }: TravelControlsProps): ReactN
   const { travelMode, isPaused } = ownRow.participant;
   const styles = useStyles();
   const { links } = useServices().device;
-  const { showMenu, showError, showToast } = useOverlays();
+  const { showMenu, showToast } = useOverlays();
   const { state, startSharing, pauseSharing } = useOwnSharing(meeting);
-  const modeChange = useCallable('setTravelMode');
+  const changeTravelMode = useTravelModeChange(meeting.id);
   const { fontScale } = useWindowDimensions();
   const isSharing = state === 'on' || state === 'other-device';
   const startLabel = isPaused ? 'Resume sharing' : 'Share location';
@@ -52,7 +52,7 @@ export function TravelControls({ meeting, ownRow }: TravelControlsProps): ReactN
         icon: TRAVEL_MODES[mode].icon,
         label: TRAVEL_MODES[mode].label,
         isChecked: mode === travelMode,
-        onPress: () => modeChange.mutate({ meetingId: meeting.id, mode }, { onError: showError }),
+        onPress: () => changeTravelMode(mode),
       })),
     });
   }

@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import { useRef } from 'react';
 
 import type { Meeting, MeetingInput } from '../../../domain/meeting';
+import { isAccessLost } from '../../backend/requestErrors';
 import { useFormatter } from '../../locale/FormatterContext';
 import { useServices } from '../../ServicesContext';
 
@@ -13,7 +15,20 @@ export function useSaveMeeting(
 ): UseMutationResult<string, Error, MeetingDetails> {
   const { backend, device, shareStore } = useServices();
   const deviceTimeZone = useFormatter().timeZone;
-  const attemptedMeetingId = useRef<string>(undefined);
+  const lastAttempt = useRef<{ meetingId: string; details: MeetingDetails }>(undefined);
+
+  /** A failed attempt may have reached the server: a retry repeats it, and an edit closes it. */
+  async function prepareMeetingId(details: MeetingDetails): Promise<string> {
+    const attempt = lastAttempt.current;
+    if (!attempt) return device.generateId();
+    if (isEqual(attempt.details, details)) return attempt.meetingId;
+    await backend
+      .callFunction('leaveMeeting', { meetingId: attempt.meetingId })
+      .catch((error: unknown) => {
+        if (!isAccessLost(error)) throw error;
+      });
+    return device.generateId();
+  }
 
   return useMutation({
     async mutationFn(details) {
@@ -23,13 +38,13 @@ export function useSaveMeeting(
         return meetingId;
       }
 
-      const isRetry = attemptedMeetingId.current !== undefined;
-      const meetingId = attemptedMeetingId.current ?? device.generateId();
-      attemptedMeetingId.current = meetingId;
-      const input = { ...details, meetingId, timeZone: deviceTimeZone };
-      await backend.callFunction('createMeeting', input);
-      // The earlier attempt may have reached the server, with values that were edited since.
-      if (isRetry) await backend.callFunction('updateMeeting', input);
+      const meetingId = await prepareMeetingId(details);
+      lastAttempt.current = { meetingId, details };
+      await backend.callFunction('createMeeting', {
+        ...details,
+        meetingId,
+        timeZone: deviceTimeZone,
+      });
       await shareStore.setRequested(meetingId, true);
       return meetingId;
     },

@@ -30,7 +30,7 @@ function describeCapacity({ members, remainingCapacity }: MemberSelection): stri
 export function MemberPicker({ selection, topField, children }: MemberPickerProps): ReactNode {
   const contactsResult = useContacts();
   const { contacts } = contactsResult;
-  const [prefersKeypad, setPrefersKeypad] = useState(false);
+  const [prefersKeypad, setPrefersKeypad] = useState<boolean>();
   const query = useDeferredValue(selection.query.trim());
   const matches = useMemo(() => searchContacts(contacts ?? [], query), [contacts, query]);
   const isSearchingByName = query !== '' && !isNumberLike(query);
@@ -58,6 +58,9 @@ export function MemberPicker({ selection, topField, children }: MemberPickerProp
       <PinnedSection>
         {!isSearchingByName && topField}
         <TextField
+          // iOS keeps an open keyboard when its type changes, so the field is mounted again.
+          key={String(prefersKeypad)}
+          autoFocus={prefersKeypad !== undefined}
           label={label}
           isLabelHidden
           placeholder={label}

@@ -10,13 +10,19 @@ import { useMeetings } from '../../meetings/hooks/useMeetings';
 import { useServices } from '../../ServicesContext';
 import { useOwnSharing } from '../hooks/useOwnSharing';
 
-function MeetingSharingBanner({ meeting }: { meeting: Meeting }): ReactNode {
+interface MeetingSharingBannerProps {
+  meeting: Meeting;
+  /** Sharing starts as soon as location is permitted. */
+  isRequested: boolean;
+}
+
+function MeetingSharingBanner({ meeting, isRequested }: MeetingSharingBannerProps): ReactNode {
   const isTracking = useStore(useServices().tracker.store, (state) => state.isTracking);
   const { state, pauseSharing } = useOwnSharing(meeting);
   const name = getMeetingName(meeting);
   const action = { label: 'Pause', onPress: pauseSharing };
 
-  if (state === 'on') {
+  if (state === 'on' || isRequested) {
     const message = isTracking ? `Sharing with ${name}` : `Waiting to share with ${name}`;
     return <Banner icon="radio-outline" message={message} action={action} />;
   }
@@ -37,15 +43,20 @@ export function SharingBar(): ReactNode {
   const { documents: meetings = [] } = useMeetings();
   const now = useStatusTime();
   const hasLiveShare = useStore(shareStore.store, () => shareStore.findLiveShare() !== undefined);
+  const requestedIds = useStore(shareStore.store, (state) => state.requestedMeetingIds);
+  const activeMeetings = meetings.filter((meeting) => isMeetingActive(meeting, now));
+  const hasRequest = activeMeetings.some(({ id }) => requestedIds.includes(id));
   return (
     <>
       <OfflineBanner />
-      {meetings
-        .filter((meeting) => isMeetingActive(meeting, now))
-        .map((meeting) => (
-          <MeetingSharingBanner key={meeting.id} meeting={meeting} />
-        ))}
-      {hasLiveShare && <SharingProblemBanner isSharingOn />}
+      {activeMeetings.map((meeting) => (
+        <MeetingSharingBanner
+          key={meeting.id}
+          meeting={meeting}
+          isRequested={requestedIds.includes(meeting.id)}
+        />
+      ))}
+      {(hasLiveShare || hasRequest) && <SharingProblemBanner isSharingOn={hasLiveShare} />}
     </>
   );
 }
