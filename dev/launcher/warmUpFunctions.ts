@@ -1,10 +1,5 @@
 import { type Ports, getFunctionUrl, LOOPBACK_HOST } from '../emulatorSettings';
 
-/** An unsigned ID token without an account: a callable connects to Firestore, then refuses it. */
-const WARM_UP_TOKEN = [{ alg: 'none' }, { sub: 'warm-up' }, '']
-  .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
-  .join('.');
-
 /** The emulator starts one worker per function on its first request, which takes seconds. */
 export async function warmUpFunctions(ports: Ports, functionNames: string[]): Promise<void> {
   const remainingNames = functionNames.values();
@@ -12,7 +7,7 @@ export async function warmUpFunctions(ports: Ports, functionNames: string[]): Pr
     for (const name of remainingNames) {
       await fetch(getFunctionUrl({ host: LOOPBACK_HOST, ports }, name), {
         method: 'POST',
-        headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${WARM_UP_TOKEN}` },
+        headers: { 'Content-Type': 'application/json' },
         body: JSON.stringify({ data: {} }),
       });
     }

@@ -21,6 +21,7 @@ import { sweepExpiredData } from './schedule/sweepExpiredData';
 import { definePublicCallable, defineUserCallable, type Callable } from './shared/callable';
 import type { ServerContext } from './shared/context';
 import { computeEta, estimateTravelTime, setTravelMode } from './sharing/etaHandlers';
+import { readEtaInputs } from './sharing/etaInputs';
 import { setSharing } from './sharing/setSharing';
 import { getWebResponse } from './web/getWebResponse';
 import type { CallableName } from '../../domain/callables';
@@ -52,7 +53,9 @@ export function createFunctions(
 
     setSharing: defineUserCallable(getContext, 'setSharing', setSharing),
     setTravelMode: defineUserCallable(getContext, 'setTravelMode', setTravelMode),
-    computeEta: defineUserCallable(getContext, 'computeEta', computeEta),
+    computeEta: defineUserCallable(getContext, 'computeEta', computeEta, ({ meetingId }, userId) =>
+      readEtaInputs(meetingId, userId),
+    ),
     estimateTravelTime: defineUserCallable(getContext, 'estimateTravelTime', estimateTravelTime),
 
     searchPlaces: defineUserCallable(getContext, 'searchPlaces', searchPlaces),

@@ -13,12 +13,20 @@ import {
   type Changes,
 } from '../shared/database';
 
+export async function findParticipant(
+  meetingId: string,
+  userId: string,
+): Promise<Participant | undefined> {
+  const query = getParticipants(meetingId).where('userId', '==', userId).limit(1);
+  const [participant] = await readDocuments(query);
+  return participant;
+}
+
 export async function readJoinedParticipant(
   meetingId: string,
   userId: string,
 ): Promise<Participant> {
-  const query = getParticipants(meetingId).where('userId', '==', userId).limit(1);
-  const [participant] = await readDocuments(query);
+  const participant = await findParticipant(meetingId, userId);
   if (participant?.state !== 'joined') throw createNotJoinedRefusal(meetingId);
   return participant;
 }

@@ -82,22 +82,28 @@ export function definePublicCallable<Name extends CallableName>(
   );
 }
 
-/** Requires an account, and applies the callable's entry in `CALL_LIMITS`. */
-export function defineUserCallable<Name extends CallableName>(
+/**
+ * Requires an account, and applies the callable's entry in `CALL_LIMITS`. `prefetchData` saves a
+ * round trip by running beside those checks, so it must only read.
+ */
+export function defineUserCallable<Name extends CallableName, Data = undefined>(
   getContext: () => ServerContext,
   name: Name,
-  handleCall: (call: UserCall<Name>) => Promise<CallableOutput<Name>>,
+  handleCall: (call: UserCall<Name>, prefetchedData: Data) => Promise<CallableOutput<Name>>,
+  prefetchData?: (input: CallableInput<Name>, userId: string) => Promise<Data>,
 ): Callable {
   return defineCallable(name, async ({ auth, data }) => {
     if (!auth?.uid) throw new RefusalError('signed-out', 'the request has no ID token');
-    const context = getContext();
+    const call = createCall(getContext(), name, data);
     const limit = CALL_LIMITS[name];
-    const counter = limit && getRateCounter(context, limit, auth.uid);
-    const user = await authorizeUser(auth.uid, counter);
-    const call = { ...createCall(context, name, data), user };
+    const counter = limit && getRateCounter(call.context, limit, auth.uid);
+    const [user, prefetchedData] = await Promise.all([
+      authorizeUser(auth.uid, counter),
+      prefetchData?.(call.input, auth.uid),
+    ]);
     // Counting beside the call adds no latency. A burst of calls can overshoot the limit once.
     const increment =
       counter && incrementCounter(counter).catch((error) => logFailure(name, error));
-    return handleCall(call).finally(() => increment);
+    return handleCall({ ...call, user }, prefetchedData as Data).finally(() => increment);
   });
 }

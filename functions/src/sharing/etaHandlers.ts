@@ -1,8 +1,9 @@
-import { readEtaInputs } from './etaInputs';
+import type { EtaInputs } from './etaInputs';
 import { refreshEta, refreshEtaIfSharing } from './refreshEta';
 import type { CallableOutput } from '../../../domain/callables';
+import { RefusalError } from '../../../domain/errors';
 import { pickCoordinates } from '../../../domain/geo';
-import { assertOpen } from '../meetings/access';
+import { assertActive, assertOpen, createNotJoinedRefusal } from '../meetings/access';
 import { readMeeting } from '../meetings/meetingRecord';
 import {
   changeParticipant,
@@ -14,10 +15,14 @@ import { getEtas } from '../shared/collections';
 
 export async function computeEta(
   call: UserCall<'computeEta'>,
+  { meeting, participant, fix }: Partial<EtaInputs>,
 ): Promise<CallableOutput<'computeEta'>> {
-  const { context, user, input, now } = call;
-  const { meeting, participant, fix } = await readEtaInputs(input.meetingId, user.id, now);
-  if (fix) await refreshEta(context, { meeting, participant, fix });
+  if (!meeting || participant?.state !== 'joined')
+    throw createNotJoinedRefusal(call.input.meetingId);
+  assertActive(meeting, call.now);
+  if (!participant.sharing) throw new RefusalError('not-sharing', 'sharing (false) must be true');
+
+  if (fix) await refreshEta(call.context, { meeting, participant, fix });
   return { destination: pickCoordinates(meeting.place), expiresAt: meeting.expiresAt };
 }
 

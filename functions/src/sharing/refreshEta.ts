@@ -1,6 +1,6 @@
 import { areInputsCurrent, readEtaInputs, type EtaInputs } from './etaInputs';
 import { RefusalError } from '../../../domain/errors';
-import { isWithinArrivalRadius } from '../../../domain/fix';
+import { isFixStale, isWithinArrivalRadius } from '../../../domain/fix';
 import { createNotification } from '../../../domain/notification';
 import { getParticipantName, hasArrivedAt } from '../../../domain/participant';
 import type { Route } from '../../../domain/route';
@@ -46,7 +46,7 @@ async function findRoute(
 /** Marks the arrival or stores a new ETA. If routing fails, the last ETA becomes unavailable. */
 export async function refreshEta(context: ServerContext, inputs: EtaInputs): Promise<void> {
   const { meeting, participant, fix } = inputs;
-  if (hasArrivedAt(participant, meeting.place)) return;
+  if (isFixStale(fix, context.getNow()) || hasArrivedAt(participant, meeting.place)) return;
   if (isWithinArrivalRadius(fix, meeting.place)) return markArrived(context, inputs);
 
   const route = await findRoute(context, inputs);
@@ -72,9 +72,9 @@ export async function refreshEtaIfSharing(
   userId: string,
 ): Promise<void> {
   try {
-    const { meeting, participant, fix } = await readEtaInputs(meetingId, userId, context.getNow());
-    if (fix) await refreshEta(context, { meeting, participant, fix });
+    const { meeting, participant, fix } = await readEtaInputs(meetingId, userId);
+    if (meeting && participant && fix) await refreshEta(context, { meeting, participant, fix });
   } catch (error) {
-    if (!(error instanceof RefusalError)) logFailure('refreshEta', error);
+    logFailure('refreshEta', error);
   }
 }
