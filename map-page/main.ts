@@ -36,7 +36,10 @@ function startMap(initialScene: MapScene, camera?: MapCamera): (scene: MapScene)
   const markerLayer = new MarkerLayer(map, (markerIds) => sendToApp({ type: 'press', markerIds }));
   applyPageColors(initialScene);
 
+  // The first frames are all sea. At opacity 0 they would not be drawn, delaying the shaders.
+  map.getCanvas().style.opacity = '0.01';
   map.on('load', () => {
+    map.getCanvas().style.opacity = '1';
     drawRoute(map, currentScene);
     sendToApp({ type: 'drawn' });
   });

@@ -132,6 +132,8 @@ export function createStyle(colors: MapColors, region: Region): StyleSpecificati
   const { west, south, east, north } = region.bounds;
   return {
     version: 8,
+    // The default transition repaints every frame for the first 300 ms.
+    transition: { duration: 0 },
     sources: {
       world: { type: 'vector', tiles: TILE_URLS, maxzoom: MAX_WORLD_ZOOM },
       region: {
