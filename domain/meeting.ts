@@ -4,6 +4,7 @@ import { makeOptional, epochMsSchema, storedTimeSchema } from './fields';
 import { MAX_TITLE_LENGTH } from './limits';
 import { placeSchema } from './place';
 import { createTextSchema } from './text';
+import { isTimeZone } from './timeZone';
 
 export const meetingSchema = z.object({
   id: z.string(),
@@ -27,15 +28,6 @@ export const meetingSchema = z.object({
 });
 export type Meeting = z.infer<typeof meetingSchema>;
 type MeetingStatus = Meeting['status'];
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 export const titleSchema = createTextSchema(MAX_TITLE_LENGTH, 'title-too-long');
 

@@ -2,6 +2,7 @@ import { CODE_LIFETIME_MS } from './limits';
 import type { Meeting } from './meeting';
 import { normalizeText, truncateText } from './text';
 import { MINUTE_MS } from './time';
+import { getTimeZoneOption } from './timeZone';
 
 type MeetingSummary = Pick<Meeting, 'title' | 'place' | 'startAt' | 'timeZone'>;
 
@@ -22,7 +23,7 @@ function sanitizeSmsText(text: string): string {
 /** The start in the meeting's time zone, such as "Fri, Jan 15, 7:30 PM GMT-3". */
 export function formatMeetingStart({ startAt, timeZone }: MeetingSummary): string {
   const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone,
+    timeZone: getTimeZoneOption(timeZone),
     weekday: 'short',
     month: 'short',
     day: 'numeric',

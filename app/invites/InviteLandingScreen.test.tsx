@@ -45,6 +45,12 @@ test("adds the meeting's local time for an invitee in another time zone", async 
   expectText(/7:00 PM GMT-3 local time/);
 });
 
+test('opens although the phone does not know the time zone of the meeting', async () => {
+  await openLink(() => createInvitation({ timeZone: 'Unknown/Zone' }));
+
+  expectText('Today, 10:00 PM');
+});
+
 test("requests the invitation of the link's token", async () => {
   const { backend } = await openLink();
 

@@ -47,3 +47,13 @@ test.each([
 ])('with %j, %d m reads %s', (settings, distanceM, expected) => {
   expect(createTestFormatter(settings).formatDistance(distanceM)).toBe(expected);
 });
+
+test("uses the system's time zone when Intl does not know its name", () => {
+  const { formatTime } = createFormatter({
+    languageTag: 'en-GB',
+    timeZone: 'Unknown/Zone',
+    usesMiles: false,
+  });
+
+  expect(formatTime(new Date(2027, 2, 5, 19, 30).getTime())).toBe('19:30');
+});

@@ -1,5 +1,6 @@
 import { preventLineBreaks } from './phrases';
 import { DAY_MS } from '../../domain/time';
+import { getTimeZoneOption } from '../../domain/timeZone';
 
 const METERS_PER_MILE = 1_609.344;
 const METERS_PER_FOOT = 0.3048;
@@ -26,7 +27,8 @@ export interface Formatter {
 }
 
 export function createFormatter(settings: LocaleSettings): Formatter {
-  const { languageTag, timeZone, uses24HourClock, usesMiles } = settings;
+  const { languageTag, uses24HourClock, usesMiles } = settings;
+  const timeZone = getTimeZoneOption(settings.timeZone);
   const timeFormat = new Intl.DateTimeFormat(languageTag, {
     timeZone,
     hour: 'numeric',
@@ -63,7 +65,7 @@ export function createFormatter(settings: LocaleSettings): Formatter {
   }
 
   return {
-    timeZone,
+    timeZone: settings.timeZone,
     formatTime,
     formatDayAndTime: (time, now) =>
       `${getRelativeDayName(time, now) ?? dayFormat.format(time)}, ${formatTime(time)}`,
