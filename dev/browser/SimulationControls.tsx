@@ -21,6 +21,11 @@ const SWITCHES: { title: string; field: keyof Simulation; options: Record<string
   { title: 'App', field: 'isForeground', options: { Foreground: true, Background: false } },
   { title: 'GPS signal', field: 'accuracyM', options: { Good: 10, Weak: 900 } },
   {
+    title: 'Location task',
+    field: 'isDeliveringPositions',
+    options: { Running: true, Suspended: false },
+  },
+  {
     title: 'Location',
     field: 'locationAccess',
     options: { ...PERMISSIONS, Approximate: 'approximate', 'Services off': 'services-off' },

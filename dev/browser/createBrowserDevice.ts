@@ -46,10 +46,11 @@ const location: LocationService = {
   requestBackgroundPermission: () => answerPrompt('backgroundPermission'),
   setTrackingHandler(handlePositions) {
     setInterval(() => {
-      const { isTracking, locationAccess } = getState();
+      const { isTracking, isDeliveringPositions, locationAccess } = getState();
       const [position, ...waypoints] = getState().waypoints;
       if (position) setState({ position, waypoints });
-      if (isTracking && locationAccess === 'granted') void handlePositions([readPosition()]);
+      if (isTracking && isDeliveringPositions && locationAccess === 'granted')
+        void handlePositions([readPosition()]);
     }, SECOND_MS);
   },
   startTracking: async () => void setState({ isTracking: true }),

@@ -16,6 +16,8 @@ export interface Simulation extends DeviceStatus {
   promptResult: PermissionState;
   position: Waypoint;
   accuracyM: number;
+  /** False imitates a battery saver that suspends the location task. */
+  isDeliveringPositions: boolean;
   /** Consumed one per second. */
   waypoints: Waypoint[];
   contactCount: number;
@@ -39,6 +41,7 @@ export const simulation = createStore<Simulation>()(
       promptResult: 'granted',
       position: offsetCoordinates(region.center, { northM: 1_800, eastM: 1_900 }),
       accuracyM: 10,
+      isDeliveringPositions: true,
       waypoints: [],
       contactCount: 40,
       isTracking: false,

@@ -87,6 +87,35 @@ export const mapNoticesScenario = defineScenario(async (openPhone, visitState) =
   await visitState(phone, 'home-offline', /^Paused on this phone/);
 });
 
+export const sharingProblemsScenario = defineScenario(async (openPhone, visitState) => {
+  const { sam, ana, meetingId } = await setUpMeeting();
+  await sharePosition(ana, meetingId, getPointAt(4_000));
+  await sharePosition(sam, meetingId, getPointAt(2_000, 2_000));
+  const phone = await (
+    await openPhone({ login: sam.login, notificationPermission: 'blocked' })
+  ).openMap();
+  await visitState(phone, 'map-notifications-off', /^Notifications are off/);
+  await phone.tapControls('Resize list', 'Dismiss', 'Back');
+  await visitState(phone, 'home-other-phone', /^Another phone/);
+  await phone.openMap();
+  await visitState(phone, 'map-other-phone', /^Another phone/);
+
+  await phone.tapControls('Share from this phone');
+  await phone.getText(/^Leave by/).waitFor();
+  await phone.changeSimulation({ accuracyM: 900 });
+  await phone.page.clock.setSystemTime(Date.now() + MINUTE_MS);
+  await visitState(phone, 'map-weak-signal', /^Weak GPS signal/);
+  await phone.changeSimulation({ isDeliveringPositions: false });
+  await phone.page.clock.setSystemTime(Date.now() + 4 * MINUTE_MS);
+  await phone.getText(/^Weak GPS signal/).waitFor({ state: 'hidden' });
+  await phone.page.clock.setSystemTime(Date.now() + 7 * MINUTE_MS);
+  await visitState(phone, 'map-no-signal', /isn’t giving Nearly your location/);
+
+  await phone.changeSimulation({ locationAccess: 'blocked' });
+  await phone.tapControls('Pause sharing', 'Resume sharing', 'Back');
+  await visitState(phone, 'home-waiting-to-share', /Location is blocked/);
+});
+
 export const meetingLifecycleScenario = defineScenario(async (openPhone, visitState) => {
   const { sam, ana, meetingId } = await setUpMeeting(getScheduledDetails());
   const phone = await (await openPhone({ login: sam.login })).openMap();
@@ -94,6 +123,11 @@ export const meetingLifecycleScenario = defineScenario(async (openPhone, visitSt
   await visitState(phone, 'map-scheduled', /^Sharing begins/);
   await phone.tapControls('When should I leave?');
   await visitState(phone, 'map-leave-by', /Reminder set/);
+  await phone.tapControls('Meeting options', 'Edit meeting');
+  await visitState(phone, 'form-edit', 'Save changes');
+  await phone.tapControls('Back', 'Meeting options', 'Manage guests', 'Ana Ruiz, Joined');
+  await visitState(phone, 'map-guest-menu', 'Remove from meeting');
+  await phone.tapControls('Close');
   await sam.backend.callFunction('startMeeting', { meetingId });
   await sharePosition(ana, meetingId, getPointAt(20));
   await phone.changeSimulation({ position: getPointAt(-15) });

@@ -6,6 +6,7 @@ import {
   liveMapScenario,
   mapNoticesScenario,
   meetingLifecycleScenario,
+  sharingProblemsScenario,
 } from './mapScenarios';
 
 /** Together, the scenarios visit every screen and state. The accessibility test uses them too. */
@@ -16,6 +17,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   'invite landing': landingStatesScenario,
   'live map': liveMapScenario,
   'map notices': mapNoticesScenario,
+  'sharing problems': sharingProblemsScenario,
   'meeting lifecycle': meetingLifecycleScenario,
   'crowded map': crowdedMapScenario,
 };
