@@ -4,6 +4,7 @@ import path from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { getBundleOptions } from './bundleOptions';
+import { DEFAULT_REGION_DIRECTORY } from '../region/regionDirectory';
 
 const outputDirectory = path.join(__dirname, 'dist');
 
@@ -11,7 +12,7 @@ rmSync(outputDirectory, { recursive: true, force: true });
 buildSync(
   getBundleOptions(path.join(__dirname, 'src/index.ts'), path.join(outputDirectory, 'index.js')),
 );
-cpSync(path.join(__dirname, '../region/dist'), path.join(outputDirectory, 'region'), {
+cpSync(DEFAULT_REGION_DIRECTORY, path.join(outputDirectory, 'region'), {
   recursive: true,
   // The map tiles ship in the app.
   filter: (sourcePath) => !sourcePath.endsWith('.pmtiles'),

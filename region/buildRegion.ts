@@ -2,9 +2,6 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { describeRegion } from './describeRegion';
-import { MAX_LABEL_LENGTH } from '../domain/limits';
-import type { Region } from '../domain/region';
-import { truncateText } from '../domain/text';
 import { readElementBlocks, validateExtract } from './osm/extractFile';
 import { readFeatures } from './osm/readFeatures';
 import { buildPlaceData } from './places/buildPlaceData';
@@ -13,6 +10,9 @@ import { MAP_FILE_NAME, REGION_FILE_NAME, replaceRegionDirectory } from './regio
 import { buildRoutingTiles } from './routing/buildRoutingTiles';
 import { CountryCounter } from './routing/country';
 import { MapBuilder } from './tiles/mapBuilder';
+import { MAX_LABEL_LENGTH } from '../domain/limits';
+import type { Region } from '../domain/region';
+import { truncateText } from '../domain/text';
 import { PLACES_FILE_NAME } from '../functions/src/places/placeData';
 
 interface BuildOptions {
@@ -20,12 +20,14 @@ interface BuildOptions {
   outputDirectory: string;
   /** Overrides the name derived from the data. */
   name?: string;
+  /** The sample stands in for a region that nobody has built; it must not be released. */
+  isFallback: boolean;
   reportProgress: (message: string) => void;
 }
 
 async function writeRegion(
   directory: string,
-  { extractPath, name, reportProgress }: BuildOptions,
+  { extractPath, name, isFallback, reportProgress }: BuildOptions,
 ): Promise<Region> {
   reportProgress(`Reading ${path.basename(extractPath)}`);
   const placeSources = new PlaceSources();
@@ -42,7 +44,10 @@ async function writeRegion(
   const description = describeRegion(placeSources, headerBounds);
   const regionName = name ?? description.name ?? path.basename(extractPath, '.osm.pbf');
   const region = { ...description, name: truncateText(regionName, MAX_LABEL_LENGTH) };
-  await writeFile(path.join(directory, REGION_FILE_NAME), JSON.stringify(region, null, 2));
+  await writeFile(
+    path.join(directory, REGION_FILE_NAME),
+    JSON.stringify({ ...region, isFallback }, null, 2),
+  );
 
   reportProgress(
     `Indexing ${placeSources.venues.length} venues and ${placeSources.addresses.length} addresses`,

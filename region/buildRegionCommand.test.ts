@@ -14,7 +14,7 @@ import path from 'node:path';
 
 import { encodeExtract } from './osm/encodeExtract';
 import { MAX_EXTRACT_BYTES } from './osm/extractFile';
-import { isRegionComplete, REGION_FILE_NAME } from './regionDirectory';
+import { isRegionComplete, isRegionReleasable, REGION_FILE_NAME } from './regionDirectory';
 import { createCornerNodes, createNode, createWay } from './testElements';
 import { loadRouter } from '../functions/src/routing/router';
 
@@ -33,20 +33,16 @@ const extractPath = path.join(testDirectory, 'extract.osm.pbf');
 const builtDirectory = path.join(testDirectory, 'built');
 const outputDirectory = path.join(testDirectory, 'output');
 
-function runBuild(...extraArguments: string[]) {
+function runCommand(...commandArguments: string[]) {
   return spawnSync(
     process.execPath,
-    [
-      '--import',
-      'tsx',
-      'buildRegionCommand.ts',
-      extractPath,
-      '--output',
-      outputDirectory,
-      ...extraArguments,
-    ],
+    ['--import', 'tsx', 'buildRegionCommand.ts', '--output', outputDirectory, ...commandArguments],
     { cwd: __dirname, encoding: 'utf8' },
   );
+}
+
+function runBuild(...extraArguments: string[]) {
+  return runCommand(extractPath, ...extraArguments);
 }
 
 function readRegionName() {
@@ -117,6 +113,21 @@ test('--if-missing rebuilds an incomplete region', () => {
   runBuild('--if-missing');
 
   expect(isRegionComplete(outputDirectory)).toBe(true);
+});
+
+test('a region built from an extract can be released', () => {
+  expect(isRegionReleasable(outputDirectory)).toBe(true);
+});
+
+test('the sample that --if-missing falls back to cannot be released', () => {
+  rmSync(outputDirectory, { recursive: true });
+
+  runCommand('--if-missing');
+
+  expect([isRegionComplete(outputDirectory), isRegionReleasable(outputDirectory)]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test.each([

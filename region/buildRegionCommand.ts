@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { buildRegion } from './buildRegion';
-import { isRegionComplete, SAMPLE_EXTRACT_PATH } from './regionDirectory';
+import { DEFAULT_REGION_DIRECTORY, isRegionComplete, SAMPLE_EXTRACT_PATH } from './regionDirectory';
 
 const USAGE =
   'npm run region:build -- [FILE.osm.pbf] [--output DIRECTORY] [--name NAME] [--if-missing]';
@@ -16,9 +16,9 @@ async function runCommand(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      output: { type: 'string', default: path.join(__dirname, 'dist') },
+      output: { type: 'string', default: DEFAULT_REGION_DIRECTORY },
       name: { type: 'string' },
-      'if-missing': { type: 'boolean' },
+      'if-missing': { type: 'boolean', default: false },
       help: { type: 'boolean' },
     },
   });
@@ -33,6 +33,7 @@ async function runCommand(): Promise<void> {
     extractPath: path.resolve(positionals[0] ?? SAMPLE_EXTRACT_PATH),
     outputDirectory: values.output,
     name: values.name,
+    isFallback: values['if-missing'] && positionals.length === 0,
     reportProgress,
   });
   reportProgress(`Built ${region.name} in ${values.output}`);

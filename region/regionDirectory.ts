@@ -11,10 +11,13 @@ import {
 } from 'node:fs';
 import path from 'node:path';
 
+import { z } from 'zod';
+
 import { regionSchema } from '../domain/region';
 import { PLACES_FILE_NAME } from '../functions/src/places/placeData';
 import { ROUTING_DIRECTORY_NAME } from '../functions/src/routing/valhallaConfig';
 
+export const DEFAULT_REGION_DIRECTORY = path.join(__dirname, 'dist');
 export const SAMPLE_EXTRACT_PATH = path.join(__dirname, 'sample/montevideo.osm.pbf');
 export const MAP_FILE_NAME = 'map.pmtiles';
 export const REGION_FILE_NAME = 'region.json';
@@ -22,19 +25,27 @@ export const REGION_FILE_NAME = 'region.json';
 const ENTRY_NAMES = [MAP_FILE_NAME, REGION_FILE_NAME, PLACES_FILE_NAME, ROUTING_DIRECTORY_NAME];
 const ROUTING_TILE_PATH = new RegExp(`^${ROUTING_DIRECTORY_NAME}(/\\d+)+(\\.gph)?$`);
 
-function hasRegionFile(directory: string): boolean {
+const regionFileSchema = regionSchema.extend({ isFallback: z.boolean().optional() });
+
+function readRegionFile(directory: string): z.infer<typeof regionFileSchema> | undefined {
   try {
-    regionSchema.parse(JSON.parse(readFileSync(path.join(directory, REGION_FILE_NAME), 'utf8')));
-    return true;
+    return regionFileSchema.parse(
+      JSON.parse(readFileSync(path.join(directory, REGION_FILE_NAME), 'utf8')),
+    );
   } catch {
-    return false;
+    return undefined;
   }
 }
 
 export function isRegionComplete(directory: string): boolean {
   return (
-    hasRegionFile(directory) && ENTRY_NAMES.every((name) => existsSync(path.join(directory, name)))
+    readRegionFile(directory) !== undefined &&
+    ENTRY_NAMES.every((name) => existsSync(path.join(directory, name)))
   );
+}
+
+export function isRegionReleasable(directory: string): boolean {
+  return isRegionComplete(directory) && !readRegionFile(directory)?.isFallback;
 }
 
 function isRegionEntry(relativePath: string): boolean {
@@ -51,7 +62,7 @@ function assertReplaceable(directory: string): void {
     throw new Error(`output (${directory}) is not a directory`);
   if (readdirSync(directory).length === 0) return;
   if (
-    !hasRegionFile(directory) ||
+    !readRegionFile(directory) ||
     !readdirSync(directory, { recursive: true, encoding: 'utf8' }).every(isRegionEntry)
   ) {
     throw new Error(`output (${directory}) must be empty or hold only a previous region`);

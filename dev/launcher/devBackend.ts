@@ -7,15 +7,15 @@ import { startEmulators } from './emulators';
 import { SECOND_MS } from '../../domain/time';
 import { advanceMeetings } from '../../functions/src/schedule/advanceMeetings';
 import { sweepExpiredData } from '../../functions/src/schedule/sweepExpiredData';
+import { DEFAULT_REGION_DIRECTORY } from '../../region/regionDirectory';
 import { DEV_PORTS } from '../emulatorSettings';
 import { createDevContext } from '../functions/devContext';
 
 const SCHEDULE_INTERVAL_MS = 5 * SECOND_MS;
-const REGION_DIRECTORY = path.join(REPOSITORY_ROOT, 'region/dist');
 
 /** The emulator does not fire scheduled functions. */
 async function runSchedules(): Promise<void> {
-  const context = createDevContext(REGION_DIRECTORY);
+  const context = createDevContext(DEFAULT_REGION_DIRECTORY);
   for (;;) {
     await setTimeout(SCHEDULE_INTERVAL_MS);
     await advanceMeetings(context, Date.now()).catch(console.error);
@@ -27,7 +27,7 @@ export async function startDevBackend(host: string): Promise<void> {
   console.log('Starting the Firebase emulators…');
   const { logPath, watchFunctions } = await startEmulators(
     { host, ports: DEV_PORTS },
-    REGION_DIRECTORY,
+    DEFAULT_REGION_DIRECTORY,
   );
   await watchFunctions();
   connectAdminApp(DEV_PORTS);

@@ -12,9 +12,11 @@ function readJson(...segments: string[]) {
 
 beforeAll(() => {
   // The Hermes compiler is not published for Linux on Arm.
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  const bytecodeOptions = hasHermesCompiler ? [] : ['--no-bytecode'];
   runExpo(REPOSITORY_ROOT, [
     'export',
-    '--no-bytecode',
+    ...bytecodeOptions,
     '--source-maps',
     '--output-dir',
     outputDirectory,
