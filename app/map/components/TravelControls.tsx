@@ -17,6 +17,9 @@ import { useTravelModeChange } from '../hooks/useTravelModeChange';
 import type { ParticipantRow } from '../participantRows';
 import { TRAVEL_MODES } from '../travelModes';
 
+/** On a narrower screen, the icons would make the labels wrap. */
+const MIN_WIDTH_FOR_ICONS = 370;
+
 interface TravelControlsProps {
   meeting: Meeting;
   ownRow: ParticipantRow;
@@ -29,8 +32,10 @@ export function TravelControls({ meeting, ownRow }: TravelControlsProps): ReactN
   const { showMenu, showToast } = useOverlays();
   const { state, startSharing, pauseSharing } = useOwnSharing(meeting);
   const changeTravelMode = useTravelModeChange(meeting.id);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_FOR_ICONS;
   const isSharing = state === 'on' || state === 'other-device';
+  const sharingIcon = isSharing ? 'pause' : 'play';
   const startLabel = isPaused ? 'Resume sharing' : 'Share location';
 
   function toggleSharing(): void {
@@ -61,7 +66,7 @@ export function TravelControls({ meeting, ownRow }: TravelControlsProps): ReactN
     <Row gap={8} isWrapping={fontScale > 1} style={styles.controls}>
       <Button
         label={isSharing ? 'Pause sharing' : startLabel}
-        icon={isSharing ? 'pause' : 'play'}
+        icon={hasIcons ? sharingIcon : undefined}
         variant="tinted"
         isCompact
         onPress={toggleSharing}
@@ -69,7 +74,7 @@ export function TravelControls({ meeting, ownRow }: TravelControlsProps): ReactN
       />
       <Button
         label="Directions"
-        icon="navigate"
+        icon={hasIcons ? 'navigate' : undefined}
         isCompact
         onPress={openDirections}
         style={styles.button}
@@ -88,7 +93,7 @@ export function TravelControls({ meeting, ownRow }: TravelControlsProps): ReactN
 
 const useStyles = createStylesHook((colors) => ({
   controls: { alignItems: 'stretch', rowGap: 8 },
-  button: { flexGrow: 1, paddingHorizontal: 10 },
+  button: { flexGrow: 1, paddingHorizontal: 6 },
   sharingButton: { flexShrink: 1 },
   modeButton: {
     width: 50,

@@ -37,7 +37,7 @@ export function SharingProblemBanner({ isSharingOn }: { isSharingOn: boolean }):
     );
   }
   if (signal === 'weak') {
-    const message = 'Weak GPS signal, so your position isn’t updating. Try outside or on Wi-Fi.';
+    const message = 'Weak GPS signal, so your position isn’t updating. Try going outside.';
     return <Banner icon="locate" tone="warning" message={message} />;
   }
   if (isRefused) {
