@@ -4,7 +4,7 @@ import { getBoundsCenter } from './geometry';
 import type { PlaceSources, Settlement } from './places/placeSources';
 import { isInsideBounds, type Bounds } from '../domain/bounds';
 import type { Coordinates } from '../domain/geo';
-import { type Region } from '../domain/region';
+import type { Region } from '../domain/region';
 
 /** The fraction of roads, on each side, that may lie outside bounds derived from the data. */
 const OUTLIER_FRACTION = 0.001;

@@ -4,7 +4,7 @@ import type { LocationFix } from '../../domain/fix';
 import { pickCoordinates, type Coordinates } from '../../domain/geo';
 import type { Place } from '../../domain/place';
 import { getPlaceIconName } from '../../domain/placeCategory';
-import { type Region } from '../../domain/region';
+import type { Region } from '../../domain/region';
 import type { MapContent, MapMarker } from '../../map-page/protocol';
 import { getInitials } from '../components/getInitials';
 import { formatWaitTime } from '../locale/phrases';

@@ -10,7 +10,7 @@ import {
   type Share,
 } from './share';
 import { positionSchema, type Position } from '../../domain/fix';
-import { type Meeting } from '../../domain/meeting';
+import type { Meeting } from '../../domain/meeting';
 import type { ServerClock } from '../backend/ServerClock';
 import type { Device } from '../device/device';
 import { PersistedStore } from '../storage/PersistedStore';

@@ -8,7 +8,7 @@ import { LOOPBACK_HOST, TEST_PORTS } from '../../dev/emulatorSettings';
 import { HOUR_MS } from '../../domain/time';
 
 /** Each role is also the id of the user who has it. */
-export const ROLES = [
+const ROLES = [
   'signed-out',
   'stranger',
   'invited',

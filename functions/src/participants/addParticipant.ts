@@ -1,6 +1,6 @@
 import { randomBytes } from 'crypto';
 
-import type { Transaction } from '@google-cloud/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { RefusalError } from '../../../domain/errors';
 import type { Invite } from '../../../domain/invite';

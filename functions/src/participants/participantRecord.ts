@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Meeting } from '../../../domain/meeting';
-import { type Participant } from '../../../domain/participant';
+import type { Participant } from '../../../domain/participant';
 import { createNotJoinedRefusal } from '../meetings/access';
 import { readMeeting } from '../meetings/meetingRecord';
 import { getParticipants } from '../shared/collections';

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { type LocationFix } from '../../../domain/fix';
+import type { LocationFix } from '../../../domain/fix';
 import type { Meeting } from '../../../domain/meeting';
 import { hasArrivedAt, type Participant } from '../../../domain/participant';
 import { isSamePlace } from '../../../domain/place';
