@@ -9,13 +9,13 @@ const TRANSLITERATIONS: Record<string, string> = {
   ı: 'i',
 };
 const TRANSLITERATED_LETTERS = new RegExp(`[${Object.keys(TRANSLITERATIONS).join('')}]`, 'g');
-const ACCENTS_AND_VARIATION_SELECTORS = /[\u0300-\u036F]|\p{Variation_Selector}/gu;
+const NONSPACING_MARKS = /\p{Mn}/gu;
 
 /** Removes case and accents, for matching and ordering. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTS_AND_VARIATION_SELECTORS, '')
+    .replace(NONSPACING_MARKS, '')
     .replace(TRANSLITERATED_LETTERS, (letter) => TRANSLITERATIONS[letter]!);
 }

@@ -7,7 +7,7 @@ export const DELETION_SECTION: NoticeSection = {
   heading: 'Deleting your account',
   paragraphs: [
     'In Nearly, open Settings and choose Delete account. If you no longer have the app, install it again and sign in with your number.',
-    'Your access ends at once. Your profile, groups, positions, invitations, contact names and error reports are erased, normally within a minute and always within 30 days. In meetings you took part in, you become "Former member". A meeting with nobody else in it is erased within a week.',
+    'Your access ends at once. Your profile, groups, positions, invitations, contact names and error reports are erased, normally within a minute and always within 30 days. In meetings you took part in, you become "Former member". A meeting with nobody else in it is erased a week after its end.',
     'Your number stays in groups that other people saved for themselves.',
   ],
 };
@@ -35,7 +35,7 @@ export const PRIVACY_SECTIONS: NoticeSection[] = [
     heading: 'How long it is kept',
     paragraphs: [
       'Only your latest position is stored, never a trail. It is erased when you pause or leave, when the meeting ends, or about 30 minutes after your phone goes quiet.',
-      'Sign-in codes last 10 minutes and error reports 30 days. Your profile and groups stay until you delete your account. A past meeting stays while anyone who took part has an account.',
+      'Sign-in codes last 10 minutes and error reports 30 days. Your profile and groups stay until you delete your account. A past meeting stays until everyone in it has left or deleted their account.',
     ],
   },
   DELETION_SECTION,

@@ -33,16 +33,19 @@ test.each(['a\nb', 'a\r\nb', 'a\u2028b', 'a\u0085b'])(
   },
 );
 
-test.each(['+19005550143', '(900) 555-0143', '900.555.0143', '٩٠٠٥٥٥٠١٤٣'])(
+test.each(['+19005550143', '(900) 555-0143', '900.555.0143', '900 - 555 - 0143', '٩٠٠٥٥٥٠١٤٣'])(
   'the number %s in user text is masked',
   (number) => {
     expect(createSmsFromUserText(`Call ${number}`)).toMatch(/^Call \*{3} invited you/);
   },
 );
 
-test.each(['Dinner 7:30', '18 de Julio 1234'])('the user text "%s" is unchanged', (text) => {
-  expect(createSmsFromUserText(text)).toContain(`"${text}"`);
-});
+test.each(['Dinner 7:30', '18 de Julio 1234', 'Party 31/12/2027', 'Reunion 1995-2025'])(
+  'the user text "%s" is unchanged',
+  (text) => {
+    expect(createSmsFromUserText(text)).toContain(`"${text}"`);
+  },
+);
 
 test('characters that expand under NFKC cannot lengthen the message', () => {
   expect(createSmsFromUserText('\uFDFA'.repeat(60)).length).toBeLessThanOrEqual(

@@ -8,14 +8,16 @@ type MeetingSummary = Pick<Meeting, 'title' | 'place' | 'startAt' | 'timeZone'>;
 
 /** Bounds the number of billed segments; NFKC can expand one character to 18. */
 const MAX_SMS_FIELD_LENGTH = 60;
-const DIALLABLE_NUMBER = /\+?\(?\p{Nd}(?:[ ()./\p{Pd}]{0,2}\p{Nd}){6,}/gu;
+const DIALLABLE_NUMBER = /\+?\(?\p{Nd}(?:[ ()./\p{Pd}]{0,3}\p{Nd}){6,}/gu;
+const DATE_OR_YEAR_RANGE =
+  /^\(?(\d\d?[./-]\d\d?[./-]20\d\d|20\d\d-\d\d-\d\d|(19|20)\d\d ?\p{Pd} ?20\d\d)$/u;
 /** A colon between digits is a time of day. */
 const URL_PUNCTUATION = /[.。](?=\S)|(?<!\d):(?=\S)|:(?=[^\s\d])/g;
 
 /** Keeps user text on one line, without anything that a phone would turn into a link. */
 function sanitizeSmsText(text: string): string {
   const plainText = normalizeText(text.normalize('NFKC'))
-    .replace(DIALLABLE_NUMBER, '***')
+    .replace(DIALLABLE_NUMBER, (digits) => (DATE_OR_YEAR_RANGE.test(digits) ? digits : '***'))
     .replace(URL_PUNCTUATION, '$& ');
   return truncateText(plainText, MAX_SMS_FIELD_LENGTH);
 }

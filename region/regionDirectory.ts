@@ -45,7 +45,7 @@ export function isRegionComplete(directory: string): boolean {
 }
 
 export function isRegionReleasable(directory: string): boolean {
-  return isRegionComplete(directory) && !readRegionFile(directory)?.isFallback;
+  return isRegionComplete(directory) && readRegionFile(directory)?.isFallback === false;
 }
 
 function isRegionEntry(relativePath: string): boolean {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -26,7 +27,8 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { foreground, background } = TONES[tone];
   const backgroundColor = useTheme().colors[background];
-  useAnnouncement(tone === 'warning' || tone === 'error' ? message : undefined);
+  const reportsProblem = tone !== 'info' && tone !== 'success';
+  useAnnouncement(useIsFocused() && reportsProblem ? message : undefined);
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor }, onDismiss && styles.dismissible]}>
       <Icon name={icon} size={20} color={foreground} />

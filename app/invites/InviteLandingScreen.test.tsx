@@ -76,6 +76,27 @@ describe('Join', () => {
     },
   );
 
+  test('does not repeat a refused location prompt when the map opens again', async () => {
+    const phone = createPhone();
+    phone.permissions.location = 'undetermined';
+    phone.promptResult = 'denied';
+    phone.backend.handlers.joinMeeting = () => listMeeting(phone);
+    await openLink(undefined, phone);
+
+    await pressControls('Join', 'Back', /^Friday dinner/);
+
+    expect(phone.systemCalls).toEqual(['prompt location']);
+  });
+
+  test('leaves no sharing request after it fails and the user declines', async () => {
+    const phone = await openLink();
+    phone.backend.handlers.joinMeeting = () => throwRefusal('unreachable');
+
+    await pressControls('Join', 'Decline');
+
+    expect(phone.services.shareStore.state.requestedMeetingIds).toEqual([]);
+  });
+
   test('opens the map when the listener is slower than the response', async () => {
     const phone = await openLink();
     await pressControls('Join');

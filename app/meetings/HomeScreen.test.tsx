@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '../../domain/time';
+import { throwRefusal } from '../../tests/support/FakeBackend';
 import {
   createInvitation,
   createInvitee,
@@ -62,4 +64,15 @@ test('an invitation opens its landing without the link', async () => {
   await pressControls(/Sunday brunch.*You’re invited/);
 
   expectText('Ana Ruiz invited you');
+});
+
+test('an invitation that expires disappears before the server withdraws it', async () => {
+  const phone = createPhone({ user: [createUser({ invitedMeetingIds: [MEETING_ID] })] });
+  phone.backend.handlers.getInvite = () => createInvitation();
+  await launchApp(phone);
+  phone.backend.handlers.getInvite = () => throwRefusal('invite-expired');
+
+  await advanceTime(MINUTE_MS);
+
+  expectText('No meetings yet');
 });

@@ -15,6 +15,7 @@ import { PendingState } from '../components/PendingState';
 import { FloatingButtonSpacer, TabScreen } from '../components/Screen';
 import { SCROLL_PROPS } from '../components/scrolling';
 import { useIsOnline } from '../device/statusHooks';
+import { getClosedState } from '../invites/closedInvitations';
 import { useInvitationQueryOptions } from '../invites/useInvitationQueryOptions';
 import { useStackNavigation } from '../navigation/routes';
 import { SharingBar } from '../sharing/components/SharingBar';
@@ -29,7 +30,9 @@ export function HomeScreen(): ReactNode {
     queries: useCurrentUser().invitedMeetingIds.map((meetingId) => getQueryOptions({ meetingId })),
   });
 
-  const invitations = invitationQueries.flatMap((query) => query.data ?? []);
+  const invitations = invitationQueries.flatMap(({ data, error }) =>
+    data && !getClosedState(data, error) ? [data] : [],
+  );
   const failedQueries = invitationQueries.filter(
     (query) =>
       !query.data && (!isOnline || hasRefusalReason(query.error, 'unreachable', 'server-error')),

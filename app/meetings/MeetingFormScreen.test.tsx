@@ -12,6 +12,7 @@ import {
 } from '../../tests/support/fixtures';
 import { openLiveMap } from '../../tests/support/liveMeeting';
 import {
+  advanceTime,
   createPhone,
   expectText,
   launchApp,
@@ -119,8 +120,9 @@ describe('after a lost response', () => {
     return backend;
   }
 
-  test('a retry reuses the id', async () => {
+  test('a retry a minute later reuses the id', async () => {
     const backend = await loseResponse();
+    await advanceTime(MINUTE_MS + 5_000);
 
     await pressControls('Create meeting');
 

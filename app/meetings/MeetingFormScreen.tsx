@@ -40,7 +40,8 @@ export function MeetingFormScreen({ navigation, route }: ScreenProps<'MeetingFor
   }
 
   function saveMeeting({ title, place }: z.output<typeof meetingFormSchema>): void {
-    saving.mutate({ title: title || undefined, place, ...schedule }, { onSuccess: closeForm });
+    const details = { title: title || undefined, place, ...schedule };
+    saving.mutate({ details, formValues: { ...values } }, { onSuccess: closeForm });
   }
 
   function planNewMeeting({ title, place }: z.output<typeof meetingFormSchema>): void {

@@ -37,10 +37,13 @@ test.each([
   expect(getContactNumbers(contact, 'US')).toHaveLength(1);
 });
 
-test('a letter without a decomposition is found by its base letter', () => {
-  const contacts = indexContacts([createContact('Søren', { home: '2025550161' })]);
+test.each([
+  ['Søren', 'soren'],
+  ['أحمد', 'احمد'],
+])('%s is found by its plain spelling %s', (name, query) => {
+  const contacts = indexContacts([createContact(name, { home: '2025550161' })]);
 
-  expect(searchContacts(contacts, 'soren')).toHaveLength(1);
+  expect(searchContacts(contacts, query)).toHaveLength(1);
 });
 
 test.each(['ines', 'GARCÍA ines', '555-0162'])('the query "%s" finds only Inés García', (query) => {

@@ -19,6 +19,8 @@ const shareStateSchema = z.object({
   shares: z.array(shareSchema),
   /** Joined or created on this phone; sharing starts once location is permitted. */
   requestedMeetingIds: z.array(z.string()),
+  /** The requests that were waiting at the last location prompt. */
+  promptedMeetingIds: z.array(z.string()).optional(),
   /** The newest position that some meeting has yet to receive. */
   pendingPosition: positionSchema.optional(),
 });

@@ -191,6 +191,16 @@ describe('sharing that waits for permission', () => {
     ['Waiting to share with Friday dinner', /Location is blocked/].forEach(expectText);
   });
 
+  test('does not hide that another phone shares', async () => {
+    const { backend } = await requestWithoutPermission();
+
+    await runAndSettle(() =>
+      backend.updateMeeting(MEETING_ID, { shareIdByUserId: { sam: 'other-phone' } }),
+    );
+
+    expectText('Another phone is sharing with Friday dinner');
+  });
+
   test('can be withdrawn before permission is granted', async () => {
     const phone = await requestWithoutPermission();
     await pressControls('Pause');

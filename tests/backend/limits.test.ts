@@ -115,7 +115,7 @@ test('the country allowlist applies to invitations', async () => {
 
 test.each([
   ['invitationsPerPair', (organizerPhone: string) => `${organizerPhone} ${PHONE}`],
-  ['invitationsPerUser', (organizerPhone: string) => organizerPhone],
+  ['invitationsPerOrganizer', (organizerPhone: string) => organizerPhone],
   ['invitationsPerNumber', () => PHONE],
 ] as const)('past %s, the SMS is withheld with the time to wait', async (limitName, getSubject) => {
   const { organizer, meetingId } = await setUpEmptyMeeting();

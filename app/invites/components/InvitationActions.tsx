@@ -3,7 +3,6 @@ import { useEffect, type ReactNode } from 'react';
 
 import { hasRefusalReason } from '../../../domain/errors';
 import type { Invitation } from '../../../domain/invite';
-import { useCallable } from '../../backend/useCallable';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
@@ -28,7 +27,11 @@ export function InvitationActions({ invitation, onOutdated }: InvitationActionsP
   const { backend, shareStore } = useServices();
   const navigation = useStackNavigation();
   const isListed = useMeeting(meetingId).meeting !== undefined;
-  const declining = useCallable('declineInvite');
+  const declining = useMutation({
+    onMutate: () => shareStore.setRequested(meetingId, false),
+    mutationFn: () => backend.callFunction('declineInvite', { meetingId }),
+    onSettled: onOutdated,
+  });
   const joining = useMutation({
     // Requested first, because the server may apply the join and its response be lost.
     onMutate: () => shareStore.setRequested(meetingId, true),
@@ -70,7 +73,7 @@ export function InvitationActions({ invitation, onOutdated }: InvitationActionsP
           variant="plain"
           isCompact
           isBusy={declining.isPending}
-          onPress={() => declining.mutate({ meetingId }, { onSettled: onOutdated })}
+          onPress={declining.mutate}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { SharingProblemBanner } from './SharingProblemBanner';
 import { getMeetingName, isMeetingActive, type Meeting } from '../../../domain/meeting';
+import { useCurrentUser } from '../../auth/UserContext';
 import { useStatusTime } from '../../backend/useNow';
 import { Banner } from '../../components/Banner';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -41,11 +42,15 @@ function MeetingSharingBanner({ meeting, isRequested }: MeetingSharingBannerProp
 export function SharingBar(): ReactNode {
   const { shareStore } = useServices();
   const { documents: meetings = [] } = useMeetings();
+  const userId = useCurrentUser().id;
   const now = useStatusTime();
   const hasLiveShare = useStore(shareStore.store, () => shareStore.findLiveShare() !== undefined);
   const requestedIds = useStore(shareStore.store, (state) => state.requestedMeetingIds);
   const activeMeetings = meetings.filter((meeting) => isMeetingActive(meeting, now));
-  const hasRequest = activeMeetings.some(({ id }) => requestedIds.includes(id));
+  // While another phone shares, this phone's request must not read as sharing being off.
+  const requestedMeetings = activeMeetings.filter(
+    ({ id, shareIdByUserId }) => requestedIds.includes(id) && !shareIdByUserId[userId],
+  );
   return (
     <>
       <OfflineBanner />
@@ -53,10 +58,12 @@ export function SharingBar(): ReactNode {
         <MeetingSharingBanner
           key={meeting.id}
           meeting={meeting}
-          isRequested={requestedIds.includes(meeting.id)}
+          isRequested={requestedMeetings.includes(meeting)}
         />
       ))}
-      {(hasLiveShare || hasRequest) && <SharingProblemBanner isSharingOn={hasLiveShare} />}
+      {(hasLiveShare || requestedMeetings.length > 0) && (
+        <SharingProblemBanner isSharingOn={hasLiveShare} />
+      )}
     </>
   );
 }

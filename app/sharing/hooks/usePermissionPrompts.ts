@@ -5,13 +5,14 @@ import { canPrompt } from '../../device/permission';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
 import { useServices } from '../../ServicesContext';
 
+/** Prompts once per meeting, also after `denied`: Android reports an expired one-time grant so. */
 async function requestLocationIfNeeded(services: Services, meetingId: string): Promise<void> {
   const { device, shareStore, tracker } = services;
-  const isRequested = shareStore.state.requestedMeetingIds.includes(meetingId);
-  // Android reports an expired one-time permission as denied.
-  if (isRequested && canPrompt(await device.location.getAccess())) {
-    await tracker.requestPermission();
-  }
+  const { requestedMeetingIds, promptedMeetingIds = [] } = shareStore.state;
+  if (!requestedMeetingIds.includes(meetingId) || promptedMeetingIds.includes(meetingId)) return;
+  if (!canPrompt(await device.location.getAccess())) return;
+  await shareStore.updateState({ promptedMeetingIds: requestedMeetingIds });
+  await tracker.requestPermission();
 }
 
 /** Shows the system prompts that a meeting needs, to organizer and guest alike. */

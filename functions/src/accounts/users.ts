@@ -3,7 +3,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { RefusalError } from '../../../domain/errors';
 import type { User } from '../../../domain/user';
 import { getUsers } from '../shared/collections';
-import { readDocuments } from '../shared/database';
+import { readDocuments, updateDocument } from '../shared/database';
 
 /** An ID token outlives its account by up to an hour. */
 export function requireUser(user: User | undefined): User {
@@ -26,8 +26,12 @@ export async function addInvitedMeeting(userId: string, meetingId: string): Prom
     .update({ invitedMeetingIds: FieldValue.arrayUnion(meetingId) });
 }
 
-export async function removeInvitedMeeting(userId: string, meetingId: string): Promise<void> {
-  await getUsers()
-    .doc(userId)
-    .update({ invitedMeetingIds: FieldValue.arrayRemove(meetingId) });
+export function removeInvitedMeeting(
+  transaction: Transaction,
+  userId: string,
+  meetingId: string,
+): void {
+  updateDocument(transaction, getUsers().doc(userId), {
+    invitedMeetingIds: FieldValue.arrayRemove(meetingId),
+  });
 }

@@ -14,7 +14,7 @@ export const SMS_LIMITS = {
   hourlyCodesPerNumber: { name: 'hourly codes per number', maxCount: 6, windowMs: HOUR_MS },
   dailyCodesPerNumber: { name: 'daily codes per number', maxCount: 15, windowMs: DAY_MS },
   invitationsPerPair: { name: 'invitations per user and number', maxCount: 10, windowMs: DAY_MS },
-  invitationsPerUser: { name: 'invitations per user', maxCount: 150, windowMs: DAY_MS },
+  invitationsPerOrganizer: { name: 'invitations per user', maxCount: 150, windowMs: DAY_MS },
   invitationsPerNumber: { name: 'invitations per number', maxCount: 25, windowMs: DAY_MS },
 } satisfies Record<string, RateLimit>;
 

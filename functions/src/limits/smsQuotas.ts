@@ -17,7 +17,7 @@ async function readCount({ reference }: RateCounter): Promise<number> {
 }
 
 /** Of the counters that are at their limit, the one that resets last. */
-async function findLongestBlocking(counters: RateCounter[]): Promise<RateCounter | undefined> {
+async function findLastResettingCounter(counters: RateCounter[]): Promise<RateCounter | undefined> {
   const counts = await Promise.all(counters.map(readCount));
   const fullCounters = counters.filter(({ maxCount }, index) => counts[index]! >= maxCount);
   return greatest(fullCounters, ({ expiresAt }) => expiresAt);
@@ -44,7 +44,7 @@ async function consumeQuota(
     await incrementCounter(counter);
     if ((await readCount(counter)) <= counter.maxCount) continue;
     if (counter === overallCounter) logFailure('sendSms', `${settingName} is reached`);
-    throw createRateRefusal((await findLongestBlocking(counters)) ?? counter);
+    throw createRateRefusal((await findLastResettingCounter(counters)) ?? counter);
   }
 }
 
@@ -75,7 +75,7 @@ export function consumeInvitationQuota(
 ): Promise<void> {
   const counters = [
     getRateCounter(context, SMS_LIMITS.invitationsPerPair, `${organizerPhone} ${inviteePhone}`),
-    getRateCounter(context, SMS_LIMITS.invitationsPerUser, organizerPhone),
+    getRateCounter(context, SMS_LIMITS.invitationsPerOrganizer, organizerPhone),
     getRateCounter(context, SMS_LIMITS.invitationsPerNumber, inviteePhone),
   ];
   return consumeQuota(context, counters, 'DAILY_INVITATION_LIMIT');

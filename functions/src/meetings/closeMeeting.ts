@@ -9,6 +9,7 @@ import { sendPush, sendSms } from '../messaging/delivery';
 import { updateParticipant } from '../participants/participantRecord';
 import { getUsers } from '../shared/collections';
 import type { ServerContext } from '../shared/context';
+import { runTransaction } from '../shared/database';
 import { processInPages } from '../shared/paging';
 import { deletePosition } from '../sharing/shares';
 
@@ -41,7 +42,8 @@ export async function announceClosure(
   const { meeting } = record;
   await processInPages(
     getUsers().where('invitedMeetingIds', 'array-contains', meeting.id),
-    (user) => removeInvitedMeeting(user.id, meeting.id),
+    (user) =>
+      runTransaction(async (transaction) => removeInvitedMeeting(transaction, user.id, meeting.id)),
   );
   if (meeting.status !== 'cancelled') return;
 

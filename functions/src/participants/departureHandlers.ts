@@ -8,7 +8,7 @@ import { announceClosure } from '../meetings/closeMeeting';
 import { changeMeeting } from '../meetings/meetingRecord';
 import type { UserCall } from '../shared/callable';
 import { getInvites, getParticipants } from '../shared/collections';
-import { updateDocument } from '../shared/database';
+import { runTransaction, updateDocument } from '../shared/database';
 
 export async function leaveMeeting(call: UserCall<'leaveMeeting'>): Promise<void> {
   const { context, user, input, now } = call;
@@ -43,6 +43,8 @@ export async function removeParticipant(call: UserCall<'removeParticipant'>): Pr
     return invite;
   });
 
-  const removedUser = await findUserByPhone(phone);
-  if (removedUser) await removeInvitedMeeting(removedUser.id, meetingId);
+  await runTransaction(async (transaction) => {
+    const removedUser = await findUserByPhone(phone, transaction);
+    if (removedUser) removeInvitedMeeting(transaction, removedUser.id, meetingId);
+  });
 }

@@ -6,26 +6,21 @@ import { getJoinedFields } from './profileFields';
 import { RefusalError } from '../../../domain/errors';
 import { isAttending, type Participant } from '../../../domain/participant';
 import type { User } from '../../../domain/user';
+import { removeInvitedMeeting } from '../accounts/users';
 import { readOwnInvite } from '../invites/inviteLookup';
 import { assertOpen, createNotJoinedRefusal } from '../meetings/access';
 import { changeMeeting } from '../meetings/meetingRecord';
 import type { UserCall } from '../shared/callable';
-import { getMeetings, getUsers } from '../shared/collections';
+import { getMeetings } from '../shared/collections';
 import { updateDocument } from '../shared/database';
-
-/** Also fails the transaction if the account was deleted meanwhile. */
-function unlistInvitation(transaction: Transaction, userId: string, meetingId: string): void {
-  updateDocument(transaction, getUsers().doc(userId), {
-    invitedMeetingIds: FieldValue.arrayRemove(meetingId),
-  });
-}
 
 function writeJoin(transaction: Transaction, participant: Participant, user: User): void {
   updateParticipant(transaction, participant, { ...getJoinedFields(user), isPaused: false });
   updateDocument(transaction, getMeetings().doc(participant.meetingId), {
     joinedUserIds: FieldValue.arrayUnion(user.id),
   });
-  unlistInvitation(transaction, user.id, participant.meetingId);
+  // This also fails the transaction if the account was deleted meanwhile.
+  removeInvitedMeeting(transaction, user.id, participant.meetingId);
 }
 
 export async function joinMeeting({ user, input, now }: UserCall<'joinMeeting'>): Promise<void> {
@@ -67,6 +62,6 @@ export async function declineInvite(call: UserCall<'declineInvite'>): Promise<vo
     if (participant.state === 'invited') {
       updateParticipant(transaction, participant, { state: 'declined' });
     }
-    unlistInvitation(transaction, user.id, meetingId);
+    removeInvitedMeeting(transaction, user.id, meetingId);
   });
 }
