@@ -6,6 +6,7 @@ import type { MapMarker, MapScene } from './protocol';
 import type { Coordinates } from '../domain/geo';
 
 const ANIMATION_DURATION_MS = 1_500;
+const MIN_TIMER_DELAY_MS = 33;
 
 /** A marker on its way from `origin` to its latest fix. */
 interface MarkerAnimation {
@@ -38,6 +39,7 @@ export class MarkerLayer {
   private animations: MarkerAnimation[] = [];
   private scene?: MapScene;
   private frameId = 0;
+  private timerId = 0;
 
   constructor(
     private readonly map: MapLibreMap,
@@ -96,10 +98,28 @@ export class MarkerLayer {
       this.elementByGroupKey.delete(key);
     }
 
+    this.scheduleFrame(now);
+  }
+
+  /** At city scale a fix is a few pixels away, so most display frames would change nothing. */
+  private scheduleFrame(now: number): void {
     cancelAnimationFrame(this.frameId);
-    if (this.animations.some(({ endsAt }) => endsAt > now)) {
+    clearTimeout(this.timerId);
+    const delaysMs = this.animations
+      .filter(({ endsAt }) => endsAt > now)
+      .map((animation) => Math.min(this.getMsPerDevicePixel(animation), animation.endsAt - now));
+    if (delaysMs.length === 0) return;
+
+    const delayMs = Math.min(...delaysMs);
+    if (delayMs < MIN_TIMER_DELAY_MS)
       this.frameId = requestAnimationFrame(() => this.renderFrame());
-    }
+    else this.timerId = window.setTimeout(() => this.renderFrame(), delayMs);
+  }
+
+  private getMsPerDevicePixel({ origin, marker }: MarkerAnimation): number {
+    const from = this.projectPoint(origin);
+    const to = this.projectPoint(marker);
+    return ANIMATION_DURATION_MS / (Math.hypot(to.x - from.x, to.y - from.y) * devicePixelRatio);
   }
 
   private addElement(markerIds: string[]): HTMLElement {

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
-import { useDeferredValue, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -81,8 +81,6 @@ function SheetBackground({ style }: Pick<ViewProps, 'style'>): ReactNode {
 export function MapSheet({ children, ...sheetProps }: MapSheetProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + 12;
   const [hasHeight, setHasHeight] = useState(true);
-  // The sheet follows in a second render, so that the map page starts loading without it.
-  const isMounted = useDeferredValue(true, false);
 
   // A covered screen may be laid out with no height, which would make the sheet lose its index.
   return (
@@ -90,7 +88,7 @@ export function MapSheet({ children, ...sheetProps }: MapSheetProps): ReactNode 
       onLayout={({ nativeEvent }) => setHasHeight(nativeEvent.layout.height > 0)}
       style={[StyleSheet.absoluteFill, useStyles().container]}
     >
-      {hasHeight && isMounted && (
+      {hasHeight && (
         <BottomSheet
           {...sheetProps}
           enableDynamicSizing={false}

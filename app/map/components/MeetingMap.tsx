@@ -7,6 +7,7 @@ import { isMeetingOpen, type Meeting } from '../../../domain/meeting';
 import { useCurrentUser } from '../../auth/UserContext';
 import { useStatusTime } from '../../backend/useNow';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { Fill } from '../../components/layout';
 import { useOverlays } from '../../components/overlays/OverlayContext';
 import { useIsForeground } from '../../device/statusHooks';
@@ -116,18 +117,22 @@ export function MeetingMap({ meeting }: { meeting: Meeting }): ReactNode {
           style={[styles.fitButton, { bottom: sheet.coveredHeight + FIT_BUTTON_MARGIN }]}
         />
       )}
-      <MapSheet {...sheet.sheetProps}>
-        <MeetingSummary meeting={meeting} rows={rows} actions={actions} now={now} />
-        <ParticipantList
-          {...rowsResult}
-          focusedId={focusedMarker?.id}
-          isSelectable={(row) =>
-            markers.some(({ id }) => id === row.participant.id) || (canManage && isManageable(row))
-          }
-          onSelect={selectRow}
-          inviteAction={canManage ? actions.invite : undefined}
-        />
-      </MapSheet>
+      {/* The map page starts, and receives each fix, without waiting for the list to render. */}
+      <Deferred>
+        <MapSheet {...sheet.sheetProps}>
+          <MeetingSummary meeting={meeting} rows={rows} actions={actions} now={now} />
+          <ParticipantList
+            {...rowsResult}
+            focusedId={focusedMarker?.id}
+            isSelectable={(row) =>
+              markers.some(({ id }) => id === row.participant.id) ||
+              (canManage && isManageable(row))
+            }
+            onSelect={selectRow}
+            inviteAction={canManage ? actions.invite : undefined}
+          />
+        </MapSheet>
+      </Deferred>
     </Fill>
   );
 }

@@ -45,6 +45,8 @@ export class BrowserPhone {
     await this.tapControls(new RegExp(`^${title}`));
     await this.pin.waitFor();
     await expect(this.page.getByLabel('Loading map')).toHaveCount(0, { timeout: 30_000 });
+    // The sheet mounts after the map.
+    await (await this.page.getByTestId('sheet').elementHandle())?.waitForElementState('stable');
     return this;
   }
 
